@@ -43,8 +43,9 @@ export const contentMoveSchema = contentReferenceSchema.shape({
   direction: buildChoiceSchema(["up", "down"]).required(),
 });
 
+/** A batch is the items of one import, or the dates of one repeated event. */
 export const contentBatchSchema = object({
-  contentType: contentTypeSchema.required(),
+  contentType: buildChoiceSchema(["events", "guide"]).required(),
   batchId: uuidSchema.required(),
 }).noUnknown();
 
