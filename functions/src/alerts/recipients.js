@@ -1,0 +1,12 @@
+import { isTopicLocked } from "../../../domain/alerts.js";
+import { firestore } from "../shared/admin.js";
+
+/** Builds the query of the devices whose registration accepts `topicKey`. */
+export function buildRecipientQuery(topicKey) {
+  const enabledDevices = firestore
+    .collection("devices")
+    .where("masterEnabled", "==", true);
+  return isTopicLocked(topicKey)
+    ? enabledDevices
+    : enabledDevices.where("topics", "array-contains", topicKey);
+}

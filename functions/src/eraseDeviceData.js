@@ -1,0 +1,12 @@
+import { anonymizeReports } from "./reports/anonymizeReports.js";
+import { firestore } from "./shared/admin.js";
+import { defineCallable } from "./shared/endpoints.js";
+
+// reportQuotas/{uid} is left to expire, so that erasing does not reset the daily limit.
+export const eraseDeviceData = defineCallable({}, async (_, { uid }) => {
+  await anonymizeReports(
+    firestore.collection("reports").where("deviceId", "==", uid),
+  );
+  await firestore.recursiveDelete(firestore.collection("devices").doc(uid));
+  return {};
+});

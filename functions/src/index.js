@@ -1,0 +1,16 @@
+export { changeReportStatus } from "./changeReportStatus.js";
+export { countAlertRecipients } from "./countAlertRecipients.js";
+export { createReport } from "./createReport.js";
+export { enforceRetention } from "./enforceRetention.js";
+export { eraseDeviceData } from "./eraseDeviceData.js";
+export { exportReports } from "./exportReports.js";
+export { getWeather } from "./getWeather.js";
+export { image } from "./image.js";
+export { moveContent } from "./moveContent.js";
+export { publishBatch } from "./publishBatch.js";
+export { releaseImages } from "./releaseImages.js";
+export { sendAlert } from "./sendAlert.js";
+export { staffToken } from "./staffToken.js";
+export { takeOverContent } from "./takeOverContent.js";
+export { updateReport } from "./updateReport.js";
+export { uploadImage } from "./uploadImage.js";

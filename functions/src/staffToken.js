@@ -1,0 +1,12 @@
+import { syncAlertTopics } from "./alerts/syncAlertTopics.js";
+import { adminAuth } from "./shared/admin.js";
+import { defineCallable } from "./shared/endpoints.js";
+import { readStaffRoles } from "./shared/staffAccess.js";
+
+export const staffToken = defineCallable({}, async (_, { uid, token }) => {
+  const roles = await readStaffRoles(token);
+  await adminAuth.setCustomUserClaims(uid, { roles });
+  // A deploy runs no code, so the first staff sign-in publishes the town's topics.
+  await syncAlertTopics();
+  return { roles };
+});
