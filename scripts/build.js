@@ -1,0 +1,36 @@
+// `npm run build`: validates town/ and the settings, then writes functions/lib/ and dist/<platform>/.
+import { loadProjectEnv } from "@expo/env";
+import { rm } from "node:fs/promises";
+import path from "node:path";
+import { ROOT_DIRECTORY, TOWN_DIRECTORY } from "../config/paths.js";
+import { readTown } from "../config/readTown.js";
+import { assertReleaseSettings } from "../config/releaseSettings.js";
+import { exportBundle } from "./build/exportBundle.js";
+import { buildFunctions } from "./buildFunctions.js";
+
+const PLATFORMS = ["android", "ios", "web"];
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
+const FUNCTIONS_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "functions/lib");
+
+async function buildRelease() {
+  loadProjectEnv(ROOT_DIRECTORY, { mode: "production" });
+  const town = readTown(TOWN_DIRECTORY);
+  assertReleaseSettings(process.env);
+
+  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  // Chunks are named by content, so those of an earlier town would stay.
+  await rm(FUNCTIONS_OUTPUT_DIRECTORY, { recursive: true, force: true });
+  await buildFunctions();
+  for (const platform of PLATFORMS)
+    exportBundle(platform, path.join(OUTPUT_DIRECTORY, platform));
+  console.log(
+    `Built ${town.name} for the Firebase project ${process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID}: see dist/ and functions/lib/.`,
+  );
+}
+
+try {
+  await buildRelease();
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}
