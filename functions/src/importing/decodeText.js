@@ -3,7 +3,7 @@ import { chardet } from "jschardet";
 import { MAX_IMPORT_BYTES } from "../../../domain/content/imports.js";
 
 const DETECTION_OPTIONS = {
-  includeEncodings: ["utf-8", "cp1252", "utf-16", "utf-16-le", "utf-16-be"],
+  includeEncodings: ["utf-8", "cp1252", "utf-16"],
   maxBytes: MAX_IMPORT_BYTES,
 };
 

@@ -10,8 +10,13 @@ export function getEventSignature(event) {
   return `${getEventIdentity(event)}|${foldText(event.place ?? "")}`;
 }
 
+/** Folds and pads `address`, so that `includes` matches whole words. No address gives "". */
+export function foldAddress(address) {
+  return address ? ` ${foldText(address)} ` : "";
+}
+
 export function getEntryIdentity({ name, address }) {
-  return `${foldText(name)}|${foldText(address ?? "")}`;
+  return `${foldText(name)}|${foldAddress(address)}`;
 }
 
 export function getEntrySignature(entry) {

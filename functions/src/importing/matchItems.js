@@ -1,5 +1,6 @@
 import { foldText } from "../../../domain/search.js";
 import {
+  foldAddress,
   getEntryIdentity,
   getEntrySignature,
   getEventIdentity,
@@ -20,6 +21,15 @@ function buildFieldPass(getKey) {
   return { getRowKey: (row) => getKey(row.fields), getItemKey: getKey };
 }
 
+// Among items with the same content, a row gets the one that it imported.
+function buildSignaturePasses(getSignature) {
+  const keyedPass = {
+    getRowKey: (row) => `${row.importKey}|${getSignature(row.fields)}`,
+    getItemKey: (item) => `${item.importKey}|${getSignature(item)}`,
+  };
+  return [keyedPass, buildFieldPass(getSignature)];
+}
+
 const IMPORT_KEY_PASSES = [
   { getRowKey: (row) => row.importKey, getItemKey: (item) => item.importKey },
   {
@@ -31,25 +41,24 @@ const IMPORT_KEY_PASSES = [
 // Content goes before keys, because some exporters renumber their UIDs at every export.
 const PASSES = {
   events: [
-    buildFieldPass(getEventSignature),
+    ...buildSignaturePasses(getEventSignature),
     buildFieldPass(getEventIdentity),
     ...IMPORT_KEY_PASSES,
   ],
   guide: [
-    buildFieldPass(getEntrySignature),
+    ...buildSignaturePasses(getEntrySignature),
     ...IMPORT_KEY_PASSES,
     buildFieldPass((entry) => (entry.address ? getEntryIdentity(entry) : null)),
   ],
 };
 
 function getLocation({ address, lat = null, lon = null }) {
-  // The trailing space makes a prefix end on a word boundary.
-  return { address: address && `${foldText(address)} `, lat, lon };
+  return { address: foldAddress(address), lat, lon };
 }
 
 function areLocationsCompatible(a, b) {
-  if (a.address && b.address)
-    return a.address.startsWith(b.address) || b.address.startsWith(a.address);
+  if (!a.address.includes(b.address) && !b.address.includes(a.address))
+    return false;
   if (a.lat === null || b.lat === null) return true;
   return (
     Math.abs(a.lat - b.lat) < SAME_POSITION_DEGREES &&

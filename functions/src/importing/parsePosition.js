@@ -1,4 +1,5 @@
-const DECIMAL_DEGREES = /^([+-]?\d{0,3}(?:\.\d+)?) ?°? ?([NSEWO]?)$/i;
+const DECIMAL_DEGREES =
+  /^([+-]?\d{0,3}(?:\.\d+)?(?:E[+-]?\d+)?) ?°? ?([NSEWO]?)$/i;
 
 function parseDegrees(text) {
   const normalized = text.trim().replace(",", ".").replace("\u2212", "-");

@@ -1,10 +1,16 @@
 import { CONTENT_TYPES } from "../../../domain/content/types.js";
 import { foldText } from "../../../domain/search.js";
-import { getEventIdentity } from "./identity.js";
+import { foldAddress, getEventIdentity } from "./identity.js";
 import { getImportId, matchItems } from "./matchItems.js";
 import { hashValues } from "./rows.js";
 
 export { getImportId };
+
+/** Tests whether `address` only omits a part of `fullAddress`, such as its postcode and city. */
+function isPartialAddress(address, fullAddress) {
+  const [part, whole] = [address, fullAddress].map(foldAddress);
+  return part !== whole && whole.includes(part);
+}
 
 /** Returns the fields of `item`, overwritten only by the values that the file carries. */
 function mergeFields({ fields, defaultedFields = [] }, item) {
@@ -18,6 +24,8 @@ function mergeFields({ fields, defaultedFields = [] }, item) {
     const durationMs = item.allDay ? 0 : item.endAt - item.startAt;
     merged.endAt = fields.startAt + durationMs;
   }
+  if (isPartialAddress(fields.address, item.address))
+    merged.address = item.address;
   return merged;
 }
 

@@ -41,7 +41,10 @@ function findSkipReason(cells, name, headings) {
   return name ? null : "missingName";
 }
 
-function buildEntryRow({ cells, lineNumber }, { headings, columns, category }) {
+function buildEntryRow(
+  { cells, lineNumber },
+  { headings, columns, category, truncatedLine },
+) {
   const cellsByField = Object.fromEntries(
     COLUMN_FIELDS.map((field) => [field, getCellText(cells, columns[field])]),
   );
@@ -57,6 +60,7 @@ function buildEntryRow({ cells, lineNumber }, { headings, columns, category }) {
     ...values,
   });
   if (skip) return { label, lineNumber, skip };
+  if (lineNumber === truncatedLine) warnings.push({ reason: "incompleteRow" });
   return {
     label,
     lineNumber,
@@ -65,6 +69,16 @@ function buildEntryRow({ cells, lineNumber }, { headings, columns, category }) {
     defaultedFields: values.category ? [] : ["category"],
     warnings: [...cellWarnings, ...warnings],
   };
+}
+
+/** Returns the line of the last record if it alone lacks cells, as in a cut download. */
+function findTruncatedLine({ headings, records }) {
+  const firstShortRecord = records.find(
+    ({ cells }) => cells.length < headings.length,
+  );
+  return firstShortRecord === records.at(-1)
+    ? firstShortRecord.lineNumber
+    : null;
 }
 
 function findExample(records, index) {
@@ -88,12 +102,12 @@ export function readDirectory(bytes, { category, columns: chosenColumns }) {
         COLUMN_FIELDS.map((field) => [field, chosenColumns[field] ?? null]),
       )
     : guessColumns({ headings, records });
+  const truncatedLine = findTruncatedLine({ headings, records });
+  const context = { headings, columns, category, truncatedLine };
   const rows =
     columns.name === null
       ? []
-      : records.map((record) =>
-          buildEntryRow(record, { headings, columns, category }),
-        );
+      : records.map((record) => buildEntryRow(record, context));
 
   return {
     rows: skipDuplicates(rows, getEntrySignature),

@@ -3,6 +3,11 @@ import { MAX_IMPORT_ITEMS } from "../../../../domain/content/imports.js";
 import { Refusal } from "../../shared/Refusal.js";
 import { buildLimitRefusal, groupByKey } from "../rows.js";
 
+// Attachments and vendor extensions can be huge or malformed, and are not imported.
+const IGNORED_PROPERTY = /^(ATTACH|ATTENDEE|X-)/i;
+// ical.js takes quadratic time on a long line of parameters.
+const MAX_EVENT_LENGTH = 200_000;
+
 function assertCompleteCalendar(text) {
   if (text?.trim() === "") throw new Refusal("invalid-argument", "emptyFile");
   const beginMarkers = text?.match(/^[ \t]*BEGIN:VCALENDAR/gim);
@@ -23,8 +28,10 @@ function findDeclaredZoneName(text) {
 
 /** Returns a map from property name to `{parameters, values}[]`, or null for malformed `source`. */
 function parseProperties(source) {
+  if (source.length > MAX_EVENT_LENGTH) return null;
   try {
-    const [, jcalProperties] = ICAL.parse(source);
+    // The clone gives a prototype to the RECUR values, without which String() throws.
+    const [, jcalProperties] = structuredClone(ICAL.parse(source));
     const properties = jcalProperties.map(
       ([name, parameters, , ...values]) => ({ name, parameters, values }),
     );
@@ -41,6 +48,8 @@ function parseComponent(section) {
     .split(/(?<=^END:VEVENT)/im, 1)[0]
     .split("\n")
     .map((line) => line.trimEnd())
+    .filter((line) => !IGNORED_PROPERTY.test(line))
+    .map((line) => line.replace(/^([^:"]*:) +/, "$1"))
     .join("\n");
   return {
     properties: parseProperties(source),

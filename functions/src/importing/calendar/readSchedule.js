@@ -1,5 +1,6 @@
 import { Temporal } from "temporal-polyfill";
 import { InvalidEventError, parseDuration } from "./calendarTime.js";
+import { compileRule } from "./recurrenceRule.js";
 
 const ONE_DAY = Temporal.Duration.from({ days: 1 });
 const NO_DURATION = Temporal.Duration.from({ minutes: 0 });
@@ -62,13 +63,16 @@ export function readSchedule(properties, { parseTime, zoneName }) {
   }
 
   function parseRule({ until, ...parts }) {
-    return { parts, until: until && parseTime(until, eventZoneName) };
+    // Some exporters write an empty RRULE on single events.
+    if (!Object.values(parts).some(Boolean)) return null;
+    return {
+      recurrence: compileRule(parts, start.time),
+      until: until && parseTime(until, eventZoneName),
+    };
   }
 
-  // Some exporters write an empty RRULE on single events. RFC 5545 leaves several undefined.
-  const rules = parseValues("rrule", parseRule).filter(({ parts }) =>
-    Object.values(parts).some(Boolean),
-  );
+  // RFC 5545 leaves the result of several RRULEs undefined.
+  const rules = parseValues("rrule", parseRule).filter(Boolean);
   if (rules.length > 1) throw new InvalidEventError("invalidRepeat");
 
   // An override is one occurrence, even if the exporter copied its parent's recurrence.

@@ -7,6 +7,8 @@ import { countKnownHeadings } from "./matchColumns.js";
 
 const DELIMITERS = [";", "\t", ",", "|"];
 const DELIMITER_HINT = /^"?sep=([;,\t|])"?[;,\t]*(?:\r\n|\r|\n)/i;
+// A spreadsheet can write a million rows of delimiters below the table.
+const TRAILING_EMPTY_ROWS = /([^\s;,][ \t;,]*)[\r\n][\s;,]*$/;
 const SAMPLE_RECORD_COUNT = 30;
 const SAMPLE_LENGTH = 100_000;
 const MAX_COLUMN_COUNT = 1000;
@@ -86,7 +88,7 @@ function measureLayout(text, delimiter) {
  */
 export function parseTable(text) {
   const [hint = "", hintedDelimiter] = DELIMITER_HINT.exec(text) ?? [];
-  const body = text.slice(hint.length);
+  const body = text.slice(hint.length).replace(TRAILING_EMPTY_ROWS, "$1");
   const [{ delimiter, startIndex, knownCount }] = (
     hint ? [hintedDelimiter] : DELIMITERS
   )
