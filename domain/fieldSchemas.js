@@ -8,7 +8,7 @@ import {
   PHONE_PATTERN,
   WEB_URL_PATTERN,
 } from "./contact.js";
-import { cleanText, countCharacters } from "./text.js";
+import { canonicalizeText, countCharacters } from "./text.js";
 import { isValidDay } from "./townTime.js";
 import { number, string } from "./validation.js";
 
@@ -18,7 +18,7 @@ function buildStringSchema(normalize = (text) => text) {
   return string()
     .transform((value) => {
       if (typeof value !== "string") return value;
-      const text = cleanText(value);
+      const text = canonicalizeText(value);
       return text === "" ? null : normalize(text);
     })
     .nullable()

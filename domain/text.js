@@ -2,7 +2,7 @@ const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f\u200b\ufeff]/g;
 const UNPAIRED_SURROGATES = /[\ud800-\udfff]/gu;
 
 /** Returns the stored form of typed text: NFC, LF line ends, trimmed, valid as UTF-8. */
-export function cleanText(text) {
+export function canonicalizeText(text) {
   return text
     .replace(/\r\n?/g, "\n")
     .replace(UNPAIRED_SURROGATES, "\ufffd")
@@ -13,7 +13,7 @@ export function cleanText(text) {
 
 /** Counts the code points of the stored form. Length limits and counters use this. */
 export function countCharacters(text) {
-  return Array.from(cleanText(text)).length;
+  return Array.from(canonicalizeText(text)).length;
 }
 
 export function capitalizeFirst(text) {

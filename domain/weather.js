@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   listDays,
   MINUTE_MS,
+  shiftDay,
   toInstant,
 } from "./townTime.js";
 
@@ -64,14 +65,16 @@ function summarizeDay(day, steps) {
   };
 }
 
-/** Summarises up to seven town days from today. A day without any step is left out. */
+/** Summarises up to seven town days from tomorrow. A day without any step is left out. */
 export function summarizeDays(steps, now) {
   const datedSteps = steps.map((step) => ({
     ...step,
     day: getTownDay(step.time),
   }));
-  return listDays(getTownDay(now), FORECAST_DAY_COUNT).flatMap((day) => {
-    const daySteps = datedSteps.filter((step) => step.day === day);
-    return daySteps.length > 0 ? [summarizeDay(day, daySteps)] : [];
-  });
+  return listDays(shiftDay(getTownDay(now), 1), FORECAST_DAY_COUNT).flatMap(
+    (day) => {
+      const daySteps = datedSteps.filter((step) => step.day === day);
+      return daySteps.length > 0 ? [summarizeDay(day, daySteps)] : [];
+    },
+  );
 }

@@ -30,8 +30,30 @@ export function overlapsInterval({ startAt, endAt }, { from, to }) {
   return startAt < to && (endAt > from || startAt >= from);
 }
 
+export function matchesEventFilter(event, { category, associationsOnly }) {
+  return (
+    (!category || event.category === category) &&
+    (!associationsOnly || event.isAssociation)
+  );
+}
+
+/** Orders by start, then by id as Firestore does. */
 export function compareEvents(a, b) {
-  return a.startAt - b.startAt || a.endAt - b.endAt;
+  return a.startAt - b.startAt || (a.id < b.id ? -1 : 1);
+}
+
+export function isEventOngoing({ startAt, endAt }, now) {
+  return startAt < now && now <= endAt;
+}
+
+/** Lists the ongoing events, earliest end first, and then the future ones. */
+export function listUpcomingEvents(events, now) {
+  return [
+    ...events
+      .filter((event) => isEventOngoing(event, now))
+      .sort((a, b) => a.endAt - b.endAt || compareEvents(a, b)),
+    ...events.filter((event) => event.startAt >= now).sort(compareEvents),
+  ];
 }
 
 /** Returns 1 for the first Monday (or Tuesday…) of a month, up to 5. */

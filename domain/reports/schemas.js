@@ -71,6 +71,17 @@ export const statusChangeSchema = object({
   ),
 }).noUnknown();
 
+/** The handler's form: a status change, a reply, or both. */
+export const answerSchema = object({
+  toStatus: statusSchema,
+  publicReply: requireWhen(
+    statusChangeSchema.fields.publicReply,
+    "toStatus",
+    null,
+    "answerRequired",
+  ),
+});
+
 /** A handler's action other than a status change. `id` makes a retry idempotent. */
 export const reportUpdateSchema = object({
   id: uuidSchema.required(),

@@ -6,6 +6,8 @@ export { eraseDeviceData } from "./eraseDeviceData.js";
 export { exportReports } from "./exportReports.js";
 export { getWeather } from "./getWeather.js";
 export { image } from "./image.js";
+export { importEvents } from "./importEvents.js";
+export { importGuideEntries } from "./importGuideEntries.js";
 export { moveContent } from "./moveContent.js";
 export { publishBatch } from "./publishBatch.js";
 export { releaseImages } from "./releaseImages.js";

@@ -1,5 +1,5 @@
 import { compile } from "html-to-text";
-import { cleanText } from "../../../domain/text.js";
+import { canonicalizeText } from "../../../domain/text.js";
 
 const HTML_TAG = /<\/(a|b|i|u|p|em|strong|span|div|li|td|h\d)>|<br ?\/?>/i;
 const WEB_URL = /(https?:\/\/[\p{L}\d_./?=&%#~+:@,;!-]*[\p{L}\d/=_-])/u;
@@ -36,7 +36,7 @@ function escapeMarkdownLine(line) {
 /** Converts plain text or HTML to Markdown that renders as the same text. */
 export function convertToMarkdown(source) {
   const text = HTML_TAG.test(source) ? convertHtmlToText(source) : source;
-  return cleanText(text)
+  return canonicalizeText(text)
     .split("\n")
     .map(escapeMarkdownLine)
     .join("\n")
@@ -44,11 +44,11 @@ export function convertToMarkdown(source) {
 }
 
 export function collapseWhitespace(text) {
-  return cleanText(text).replace(/\s{2,}|[\t\n]/g, " ");
+  return canonicalizeText(text).replace(/\s{2,}|[\t\n]/g, " ");
 }
 
 /** Joins the lines of a postal address with commas. */
 export function joinAddressLines(text) {
-  const lines = cleanText(text).split(/,?\n/).map(collapseWhitespace);
+  const lines = canonicalizeText(text).split(/,?\n/).map(collapseWhitespace);
   return lines.filter(Boolean).join(", ");
 }

@@ -8,10 +8,3 @@ export async function* iteratePages(query, pageSize) {
     ({ docs } = await pageQuery.startAfter(docs.at(-1)).get());
   }
 }
-
-export function splitIntoChunks(items, chunkSize) {
-  return Array.from(
-    { length: Math.ceil(items.length / chunkSize) },
-    (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}

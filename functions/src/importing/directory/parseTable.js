@@ -1,6 +1,6 @@
 import { CsvError, parse } from "csv-parse/sync";
 import { MAX_IMPORT_ITEMS } from "../../../../domain/content/imports.js";
-import { cleanText } from "../../../../domain/text.js";
+import { canonicalizeText } from "../../../../domain/text.js";
 import { Refusal } from "../../shared/Refusal.js";
 import { buildLimitRefusal } from "../rows.js";
 import { countKnownHeadings } from "./matchColumns.js";
@@ -29,7 +29,7 @@ function parseRecords(text, options) {
       skip_empty_lines: true,
       ...options,
       on_record(record, context) {
-        const cells = record.slice(0, MAX_COLUMN_COUNT).map(cleanText);
+        const cells = record.slice(0, MAX_COLUMN_COUNT).map(canonicalizeText);
         const lineNumber = context.records + context.empty_lines;
         if (cells.some(Boolean)) records.push({ cells, lineNumber });
         if (
