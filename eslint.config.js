@@ -54,7 +54,10 @@ export default defineConfig([
       parserOptions: { ecmaVersion: "latest" },
     },
     rules: {
-      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true, argsIgnorePattern: "^_" },
+      ],
       "prefer-const": "error",
       "import/no-restricted-paths": [
         "error",

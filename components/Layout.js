@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../src/theme/index.js";
+
+/** Lays its children out vertically. `gap` is a key of `spacing`; `fill` takes the remaining space. */
+export function Stack({ gap = "md", fill, style, ...viewProps }) {
+  return (
+    <View
+      {...viewProps}
+      style={[{ gap: spacing[gap] }, fill && styles.fill, style]}
+    />
+  );
+}
+
+export function Inline({ gap = "sm", wrap, style, ...stackProps }) {
+  return (
+    <Stack
+      {...stackProps}
+      gap={gap}
+      style={[styles.inline, wrap && styles.wrap, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inline: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
+});

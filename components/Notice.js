@@ -1,0 +1,55 @@
+import {
+  mdiAlertCircleOutline,
+  mdiAlertOutline,
+  mdiCheckCircleOutline,
+  mdiInformationOutline,
+} from "@mdi/js";
+import { StyleSheet } from "react-native";
+import { useAnnouncement } from "../src/hooks/useAnnouncement.js";
+import { useLocale } from "../src/i18n/useLocale.js";
+import { radii, spacing, useColors } from "../src/theme/index.js";
+import { Icon } from "./Icon.js";
+import { Inline, Stack } from "./Layout.js";
+import { Typography } from "./Typography.js";
+
+const TONE_ICONS = {
+  info: mdiInformationOutline,
+  success: mdiCheckCircleOutline,
+  warning: mdiAlertOutline,
+  danger: mdiAlertCircleOutline,
+};
+
+/** A tinted message, with optional buttons as `children`. `isLive` announces it to screen readers. */
+export function Notice({ message, tone = "info", isLive, children }) {
+  const colors = useColors();
+  useAnnouncement(isLive && message);
+  return (
+    <Stack
+      gap="sm"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Inline role={isLive ? "alert" : undefined} style={styles.message}>
+        <Icon path={TONE_ICONS[tone]} size={20} color={tone} />
+        <Typography variant="label" color={tone}>
+          {message}
+        </Typography>
+      </Inline>
+      {children}
+    </Stack>
+  );
+}
+
+export function ErrorNotice({ error, children }) {
+  const { describeError } = useLocale();
+  if (!error) return null;
+  return (
+    <Notice isLive tone="danger" message={describeError(error)}>
+      {children}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.md, borderRadius: radii.button },
+  message: { alignItems: "flex-start" },
+});

@@ -1,0 +1,75 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet } from "react-native";
+import { useLocale } from "../src/i18n/useLocale.js";
+import { sizes, spacing } from "../src/theme/index.js";
+import { Button } from "./Button.js";
+import { Stack } from "./Layout.js";
+import { QueryBoundary } from "./QueryBoundary.js";
+
+// FlashList's default would hide items that arrive above the first visible row.
+const POSITION_OPTIONS = { disabled: true };
+
+function ListCell({ children }) {
+  return <Stack style={styles.cell}>{children}</Stack>;
+}
+
+/**
+ * A virtualised list of the `items` derived from `query`. Without items it shows
+ * the query's state, or `emptyState`. `onLoadMore` is undefined on the last page.
+ */
+export function QueryList({
+  query,
+  items,
+  renderItem,
+  header,
+  emptyState,
+  onLoadMore,
+  ...listProps
+}) {
+  const { t } = useLocale();
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <ListCell>{renderItem(item, index)}</ListCell>
+      )}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={POSITION_OPTIONS}
+      contentContainerStyle={styles.content}
+      onEndReached={onLoadMore}
+      ListHeaderComponent={header && <ListCell>{header}</ListCell>}
+      ListEmptyComponent={
+        <ListCell>
+          <QueryBoundary query={query}>
+            {() => !onLoadMore && emptyState}
+          </QueryBoundary>
+        </ListCell>
+      }
+      ListFooterComponent={
+        onLoadMore && (
+          <ListCell>
+            <Button
+              variant="tonal"
+              label={t("common.showMore")}
+              isLoading={query.isFetching}
+              onPress={onLoadMore}
+            />
+          </ListCell>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: spacing.xs },
+  cell: {
+    width: "100%",
+    maxWidth: sizes.readableColumn,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});

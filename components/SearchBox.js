@@ -1,0 +1,53 @@
+import { mdiClose, mdiMagnify } from "@mdi/js";
+import { StyleSheet, TextInput, View } from "react-native";
+import { useLocale } from "../src/i18n/useLocale.js";
+import { radii, sizes, spacing, useColors } from "../src/theme/index.js";
+import { useInputStyle } from "./forms/useInputStyle.js";
+import { Icon } from "./Icon.js";
+import { IconButton } from "./IconButton.js";
+
+const INPUT_SHAPE = {
+  paddingHorizontal: sizes.touchTarget,
+  borderRadius: radii.button,
+};
+
+export function SearchBox({ label, value, onChange }) {
+  const { t } = useLocale();
+  const colors = useColors();
+  const inputStyle = useInputStyle();
+  return (
+    <View style={styles.container}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={{ ...inputStyle, ...INPUT_SHAPE }}
+      />
+      <View style={styles.icon}>
+        <Icon path={mdiMagnify} />
+      </View>
+      {value !== "" && (
+        <IconButton
+          icon={mdiClose}
+          color="muted"
+          label={t("common.clearSearch")}
+          onPress={() => onChange("")}
+          style={styles.clearButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: "center" },
+
+  icon: { position: "absolute", left: spacing.md, pointerEvents: "none" },
+  clearButton: { position: "absolute", right: 2 },
+});

@@ -1,0 +1,10 @@
+import { openURL } from "expo-linking";
+import { useToast } from "../../components/Toast.js";
+import { useLocale } from "../i18n/useLocale.js";
+
+/** Returns a function that hands a URL to the system, and says so if no app takes it. */
+export function useOpenLink() {
+  const { t } = useLocale();
+  const showToast = useToast();
+  return (url) => openURL(url).catch(() => showToast(t("errors.cannotOpen")));
+}
