@@ -1,0 +1,1 @@
+export { browserLocalPersistence as browserPersistence } from "firebase/auth";

@@ -1,0 +1,24 @@
+import { addToCalendar } from "./calendar.js";
+import { DateTimeInput } from "./DateTimeInput.js";
+import { canEmbedPage, EmbeddedPage } from "./EmbeddedPage.js";
+import { readPickedFile, shareFile, shareText } from "./sharing.js";
+import { buildMapsUrl } from "./mapsUrl.js";
+import { MapView } from "./MapView.js";
+import { notificationPermission } from "./notificationPermission.js";
+import { photoStore } from "./photoStore.js";
+
+export const browserPlatform = {
+  MapView,
+  EmbeddedPage,
+  DateTimeInput,
+  photoStore,
+  notificationPermission,
+  addToCalendar,
+  buildMapsUrl,
+  canEmbedPage,
+  readPickedFile,
+  shareFile,
+  shareText,
+  setDocumentLanguage: (language) =>
+    document.documentElement.setAttribute("lang", language),
+};

@@ -1,0 +1,29 @@
+import { addToCalendar } from "./calendar.js";
+import { DateTimeInput } from "./DateTimeInput.js";
+import { canEmbedPage, EmbeddedPage } from "./EmbeddedPage.js";
+import {
+  deleteSharedFiles,
+  readPickedFile,
+  shareFile,
+  shareText,
+} from "./sharing.js";
+import { buildMapsUrl } from "./mapsUrl.js";
+import { MapView } from "./MapView.js";
+import { notificationPermission } from "./notificationPermission.js";
+import { photoStore } from "./photoStore.js";
+
+/** The parts that differ between the phone and the browser; see docs/architecture.md. */
+export const phonePlatform = {
+  MapView,
+  EmbeddedPage,
+  DateTimeInput,
+  photoStore,
+  notificationPermission,
+  addToCalendar,
+  buildMapsUrl,
+  canEmbedPage,
+  deleteSharedFiles,
+  readPickedFile,
+  shareFile,
+  shareText,
+};

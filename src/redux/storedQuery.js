@@ -1,0 +1,76 @@
+import { api } from "./api.js";
+
+// Before its first result, a query has no data to replace.
+function replaceLoadedData({ getCacheEntry, updateCachedData }, readData) {
+  if (getCacheEntry().data !== undefined) updateCachedData(readData);
+}
+
+/**
+ * Defines a query that answers from the device at once, then asks the server.
+ *   getRecord(argument)                the stored record that it reads
+ *   select(value, argument)            its data, or undefined when nothing is stored for it
+ *   synchronize(connection, argument)  updates the record from the server
+ * When `synchronize` fails, the query keeps its data and gains an error.
+ */
+export function defineStoredQuery({ getRecord, select, synchronize }) {
+  const selectStored = (argument) =>
+    select(getRecord(argument).read(), argument);
+
+  return {
+    providesTags: ["ServerData"],
+
+    queryFn(argument, { forced }, _extraOptions, runRequest) {
+      const storedData = selectStored(argument);
+      if (storedData !== undefined && !forced)
+        return { data: storedData, meta: { isStored: true } };
+      return runRequest(async (connection) => {
+        await synchronize(connection, argument);
+        return selectStored(argument);
+      });
+    },
+
+    async onQueryStarted(
+      argument,
+      { dispatch, getCacheEntry, queryFulfilled },
+    ) {
+      const { endpointName } = getCacheEntry();
+      const result = await queryFulfilled.catch(() => null);
+      if (!result?.meta?.isStored) return;
+      dispatch(
+        api.endpoints[endpointName].initiate(argument, {
+          subscribe: false,
+          forceRefetch: true,
+        }),
+      );
+    },
+
+    // Other queries write to the same record.
+    async onCacheEntryAdded(argument, lifecycle) {
+      const unsubscribe = getRecord(argument).subscribe(() =>
+        replaceLoadedData(lifecycle, () => selectStored(argument)),
+      );
+      await lifecycle.cacheEntryRemoved;
+      unsubscribe();
+    },
+  };
+}
+
+/**
+ * Defines a query that always answers from the device.
+ *   read(services)                           its data
+ *   subscribe(services, onChange, getState)  returns the functions that end its subscriptions
+ */
+export function defineDeviceQuery({ read, subscribe }) {
+  return {
+    queryFn: (_, { extra: services }) => ({ data: read(services) }),
+
+    async onCacheEntryAdded(_, lifecycle) {
+      const { extra: services, getState } = lifecycle;
+      const handleChange = () =>
+        replaceLoadedData(lifecycle, () => read(services));
+      const unsubscribeFunctions = subscribe(services, handleChange, getState);
+      await lifecycle.cacheEntryRemoved;
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { callAsDevice, getUploadTimeout } from "../firebase/functions.js";
+import { createAppStore } from "../redux/store.js";
+import { clearStoredContent } from "../storage/contentRecords.js";
+import { outboxStorage } from "../storage/instances.js";
+import { createOutboxEntries } from "../storage/outboxEntries.js";
+import { createOutbox } from "./outbox.js";
+
+/** Builds the outbox and the store around what an entry point hands in. Starts nothing. */
+export function createServices({ platform, connection, pushService }) {
+  const outbox = createOutbox({
+    entries: createOutboxEntries(outboxStorage, clearStoredContent),
+    photoStore: platform.photoStore,
+    sendReport: (report, signal) =>
+      callAsDevice(connection, "createReport", report, {
+        signal,
+        timeout: getUploadTimeout(report.photos),
+      }),
+  });
+  const services = { platform, connection, pushService, outbox };
+  return { ...services, ...createAppStore(services) };
+}
