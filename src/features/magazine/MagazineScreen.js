@@ -1,0 +1,27 @@
+import { mdiBookOpenPageVariantOutline } from "@mdi/js";
+import { openBrowserAsync } from "expo-web-browser";
+import { usePlatform } from "../../hooks/useServices.js";
+import { CollectionPage } from "../content/CollectionPage.js";
+import { IssueCard } from "./IssueCard.js";
+
+export function MagazineScreen({ navigation }) {
+  const { canEmbedPage } = usePlatform();
+
+  function openIssue({ id, viewerUrl }) {
+    if (canEmbedPage(viewerUrl)) navigation.navigate("MagazineIssue", { id });
+    else openBrowserAsync(viewerUrl);
+  }
+
+  return (
+    <CollectionPage
+      contentType="magazine"
+      icon={mdiBookOpenPageVariantOutline}
+      compareItems={(a, b) =>
+        b.publishedAt - a.publishedAt || b.number - a.number
+      }
+      renderItem={(issue) => (
+        <IssueCard item={issue} onPress={() => openIssue(issue)} />
+      )}
+    />
+  );
+}

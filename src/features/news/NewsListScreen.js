@@ -1,0 +1,62 @@
+import { mdiNewspaperVariantOutline } from "@mdi/js";
+import { useState } from "react";
+import { ChipFilter } from "../../../components/Chips.js";
+import { EmptyCard } from "../../../components/EmptyCard.js";
+import { Page } from "../../../components/Page.js";
+import { QueryList } from "../../../components/QueryList.js";
+import { useRefresh } from "../../../components/useRefresh.js";
+import { town } from "../../../domain/town.js";
+import { useLocale } from "../../i18n/useLocale.js";
+import { useGetNewsQuery } from "../../redux/newsApi.js";
+import { NewsTeaser } from "./NewsTeaser.js";
+
+const PAGE_SIZE = 20;
+
+export function NewsListScreen() {
+  const { t, listTownOptions } = useLocale();
+  const [{ category, after }, setPosition] = useState({ category: null });
+  const query = useGetNewsQuery({ category, after, pageSize: PAGE_SIZE });
+  const { refreshButton, refreshControl } = useRefresh(() =>
+    after ? setPosition({ category }) : query.refetch(),
+  );
+
+  // While the next page is selected, `data` still holds the pages before it.
+  const { items = [], hasMore } =
+    (after ? query.data : query.currentData) ?? {};
+  const emptyKey = category ? "news.noMatch" : "news.empty";
+
+  function loadNextPage() {
+    // The cursor must come from a page that the server has confirmed, or items could be skipped.
+    if (query.isFetching) return;
+    const { id, publishedAt } = items.at(-1);
+    setPosition({ category, after: { id, publishedAt } });
+  }
+
+  return (
+    <Page title={t("news.title")} actions={refreshButton}>
+      <QueryList
+        query={query}
+        items={items}
+        renderItem={(item) => <NewsTeaser item={item} />}
+        onLoadMore={hasMore ? loadNextPage : undefined}
+        refreshControl={refreshControl}
+        header={
+          <ChipFilter
+            label={t("common.category")}
+            allLabel={t("common.all")}
+            options={listTownOptions(town.newsCategories)}
+            value={category}
+            onChange={(newCategory) => setPosition({ category: newCategory })}
+          />
+        }
+        emptyState={
+          <EmptyCard
+            icon={mdiNewspaperVariantOutline}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          />
+        }
+      />
+    </Page>
+  );
+}

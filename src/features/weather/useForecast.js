@@ -1,0 +1,21 @@
+import { useSelector } from "react-redux";
+import { listHourlySteps } from "../../../domain/weather.js";
+import { useNow } from "../../hooks/useNow.js";
+import { selectIsOffline } from "../../redux/connectivitySlice.js";
+import { useGetForecastQuery } from "../../redux/weatherApi.js";
+
+/** `hourlySteps` starts at the current hour, and is empty when there is no usable forecast. */
+export function useForecast() {
+  const now = useNow();
+  const isOffline = useSelector(selectIsOffline);
+  const { data, isFetching, refetch } = useGetForecastQuery();
+  const steps = data?.hours ?? [];
+  return {
+    now,
+    steps,
+    hourlySteps: listHourlySteps(steps, now),
+    fetchedAt: data?.fetchedAt,
+    isLoading: isFetching && !isOffline,
+    refetch,
+  };
+}
