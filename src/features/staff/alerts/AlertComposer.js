@@ -1,0 +1,91 @@
+import { mdiEyeOutline } from "@mdi/js";
+import { FormikProvider } from "formik";
+import { useState } from "react";
+import { Card } from "../../../../components/Card.js";
+import { ChoiceField } from "../../../../components/forms/ChoiceField.js";
+import { InputField } from "../../../../components/forms/InputField.js";
+import { SubmitButton } from "../../../../components/forms/SubmitButton.js";
+import { ScrollColumn } from "../../../../components/ScrollColumn.js";
+import { useToast } from "../../../../components/Toast.js";
+import {
+  ALERT_LIMITS,
+  alertTextSchema,
+  buildPushPayload,
+} from "../../../../domain/alerts.js";
+import { town } from "../../../../domain/town.js";
+import { findFieldErrors } from "../../../../domain/validation.js";
+import { useIdempotentMutation } from "../../../hooks/useIdempotentMutation.js";
+import { useLocale } from "../../../i18n/useLocale.js";
+import { useSendAlertMutation } from "../../../redux/alertSendingApi.js";
+import { usePersistentForm } from "../shell/usePersistentForm.js";
+import { useSelection } from "../shell/useSelection.js";
+import { AlertPreviewDialog } from "./AlertPreviewDialog.js";
+import { LinkField } from "./LinkField.js";
+
+const EMPTY_VALUES = { topicKey: null, title: "", body: "", link: null };
+
+export function AlertComposer() {
+  const { t, listTownOptions } = useLocale();
+  const showToast = useToast();
+  const { clearSelection } = useSelection();
+  const [sendAlert, sendState] = useSendAlertMutation();
+  const sendOnce = useIdempotentMutation(sendAlert);
+  const [previewedAlert, setPreviewedAlert] = useState(null);
+
+  const { form, resetValues } = usePersistentForm({
+    formKey: "alert",
+    savedValues: EMPTY_VALUES,
+    validate: (values) => findFieldErrors(alertTextSchema, values),
+    onSubmit: async ({ link, ...text }) => {
+      sendState.reset();
+      setPreviewedAlert(
+        buildPushPayload({ ...link, ...alertTextSchema.cast(text) }),
+      );
+    },
+  });
+
+  async function confirmSending() {
+    const { data } = await sendOnce(previewedAlert);
+    if (!data) return;
+    setPreviewedAlert(null);
+    resetValues();
+    clearSelection();
+    showToast(t("alertSending.sent", { count: data.recipientCount }));
+  }
+
+  return (
+    <FormikProvider value={form}>
+      <ScrollColumn>
+        <Card title={t("alertSending.message")}>
+          <ChoiceField
+            name="topicKey"
+            label={t("alertSending.topic")}
+            options={listTownOptions(town.alertTopics)}
+          />
+          <InputField
+            name="title"
+            label={t("fields.title")}
+            characterLimit={ALERT_LIMITS.title}
+          />
+          <InputField
+            name="body"
+            label={t("fields.body")}
+            lineCount={4}
+            characterLimit={ALERT_LIMITS.body}
+          />
+          <LinkField name="link" label={t("alertSending.link")} />
+        </Card>
+        <SubmitButton icon={mdiEyeOutline} label={t("alertSending.preview")} />
+      </ScrollColumn>
+      {previewedAlert && (
+        <AlertPreviewDialog
+          alert={previewedAlert}
+          isLoading={sendState.isLoading}
+          error={sendState.error}
+          onConfirm={confirmSending}
+          onClose={() => setPreviewedAlert(null)}
+        />
+      )}
+    </FormikProvider>
+  );
+}

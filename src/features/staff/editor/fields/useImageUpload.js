@@ -1,0 +1,34 @@
+import { useFormikContext } from "formik";
+import { useState } from "react";
+import { useUploadImageMutation } from "../../../../redux/editorApi.js";
+import {
+  pickFromGallery,
+  preparePhoto,
+} from "../../../../services/photoPicker.js";
+
+/**
+ * `pickImage()` resolves to the stored URL of a picture from the device, or to
+ * undefined if the editor cancels or it fails. Meanwhile the form's status is "uploading".
+ */
+export function useImageUpload() {
+  const { status, setStatus } = useFormikContext();
+  const [uploadImage] = useUploadImageMutation();
+  const [error, setError] = useState(null);
+
+  async function pickImage() {
+    setError(null);
+    try {
+      const [uri] = await pickFromGallery(1);
+      if (!uri) return undefined;
+      setStatus("uploading");
+      return (await uploadImage(await preparePhoto(uri)).unwrap()).imageUrl;
+    } catch (thrown) {
+      setError(thrown.details ?? thrown);
+      return undefined;
+    } finally {
+      setStatus(undefined);
+    }
+  }
+
+  return { pickImage, isUploading: status === "uploading", error };
+}

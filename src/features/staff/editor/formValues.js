@@ -1,0 +1,177 @@
+// Converts between an item's fields and its form's values. They differ only in
+// times: a form holds town days and clocks where an item holds instants.
+import {
+  getEventDays,
+  MAX_REPEAT_MONTHS,
+  repeatEvent,
+} from "../../../../domain/content/events.js";
+import { CONTENT_TYPES } from "../../../../domain/content/types.js";
+import {
+  buildPatternSchema,
+  daySchema,
+} from "../../../../domain/fieldSchemas.js";
+import {
+  getTownClock,
+  getTownDay,
+  shiftDay,
+  shiftMonth,
+  toInstant,
+} from "../../../../domain/townTime.js";
+import { findFieldErrors, object } from "../../../../domain/validation.js";
+
+const clockSchema = buildPatternSchema(/^\d\d:\d\d$/).when("allDay", {
+  is: false,
+  then: (schema) => schema.required(),
+});
+
+const EVENT_TIMES = {
+  formFields: { startAt: "startDay", endAt: "endDay" },
+  schema: object({
+    startDay: daySchema.required(),
+    startClock: clockSchema,
+    endDay: daySchema.required().test({
+      message: "endBeforeStart",
+      test: (endDay, { parent }) =>
+        !endDay || !parent.startDay || endDay >= parent.startDay,
+    }),
+    endClock: clockSchema,
+    untilDay: daySchema.when(["frequency", "startDay"], {
+      is: (frequency, startDay) =>
+        Boolean(frequency) && daySchema.required().isValidSync(startDay),
+      then: (schema) =>
+        schema.required().test({
+          message: "repeatOutOfRange",
+          params: { max: MAX_REPEAT_MONTHS },
+          test: (untilDay, { parent: { startDay } }) =>
+            !untilDay ||
+            (untilDay > startDay &&
+              untilDay <= shiftMonth(startDay, MAX_REPEAT_MONTHS)),
+        }),
+    }),
+  }),
+  buildValues(event) {
+    const { firstDay = null, lastDay = null } = event
+      ? getEventDays(event)
+      : {};
+    const isTimed = event && !event.allDay;
+    return {
+      startDay: firstDay,
+      startClock: isTimed ? getTownClock(event.startAt) : null,
+      endDay: isTimed ? getTownDay(event.endAt) : lastDay,
+      endClock: isTimed ? getTownClock(event.endAt) : null,
+      frequency: null,
+      untilDay: null,
+    };
+  },
+  buildFields({ allDay, startDay, startClock, endDay, endClock }) {
+    // "From 21:00 to 00:00" on one day means until the end of that day.
+    const endsAtMidnight =
+      allDay ||
+      (endClock === "00:00" && endDay === startDay && startClock !== "00:00");
+    return {
+      startAt: allDay ? toInstant(startDay) : toInstant(startDay, startClock),
+      endAt: endsAtMidnight
+        ? toInstant(shiftDay(endDay, 1))
+        : toInstant(endDay, endClock),
+    };
+  },
+};
+
+function definePublicationTimes(publishedDaySchema) {
+  return {
+    formFields: { publishedAt: "publishedDay" },
+    schema: object({ publishedDay: publishedDaySchema }),
+    buildValues: (item) => ({
+      publishedDay: item?.publishedAt ? getTownDay(item.publishedAt) : null,
+    }),
+    buildFields({ publishedDay }, { item, status }) {
+      const now = Date.now();
+      if (!publishedDay)
+        return { publishedAt: status === "published" ? now : null };
+      if (item?.publishedAt && publishedDay === getTownDay(item.publishedAt))
+        return { publishedAt: item.publishedAt };
+      return {
+        publishedAt:
+          publishedDay === getTownDay(now)
+            ? now
+            : toInstant(publishedDay, "12:00"),
+      };
+    },
+  };
+}
+
+const TIME_ADAPTERS = {
+  events: EVENT_TIMES,
+  magazine: definePublicationTimes(daySchema.required()),
+  // A future date would look like scheduling, yet the item would be visible at once.
+  news: definePublicationTimes(
+    daySchema.test({
+      message: "futureDate",
+      test: (day) => !day || day <= getTownDay(Date.now()),
+    }),
+  ),
+};
+
+function listPlainFields(contentType) {
+  const timeFields = TIME_ADAPTERS[contentType]?.formFields ?? {};
+  return Object.keys(CONTENT_TYPES[contentType].schema.fields).filter(
+    (name) => !(name in timeFields),
+  );
+}
+
+function collectFields(contentType, values, context) {
+  return {
+    ...Object.fromEntries(
+      listPlainFields(contentType).map((name) => [name, values[name]]),
+    ),
+    ...TIME_ADAPTERS[contentType]?.buildFields(values, context),
+  };
+}
+
+/** `item` is null for a new item. */
+export function buildFormValues(contentType, item) {
+  const defaults = CONTENT_TYPES[contentType].schema.getDefault();
+  return {
+    ...Object.fromEntries(
+      listPlainFields(contentType).map((name) => [
+        name,
+        item?.[name] ?? defaults[name],
+      ]),
+    ),
+    ...TIME_ADAPTERS[contentType]?.buildValues(item),
+  };
+}
+
+export function findFormErrors(contentType, values) {
+  const { schema } = CONTENT_TYPES[contentType];
+  const adapter = TIME_ADAPTERS[contentType];
+  const timeErrors = adapter ? findFieldErrors(adapter.schema, values) : {};
+  if (Object.keys(timeErrors).length > 0) {
+    const plainSchema = schema
+      .pick(listPlainFields(contentType))
+      .noUnknown(false);
+    return { ...findFieldErrors(plainSchema, values), ...timeErrors };
+  }
+
+  const errors = findFieldErrors(
+    schema,
+    collectFields(contentType, values, {}),
+  );
+  return Object.fromEntries(
+    Object.entries(errors).map(([name, error]) => [
+      adapter?.formFields[name] ?? name,
+      error,
+    ]),
+  );
+}
+
+/** Returns `{fields, repeats}` for valid `values`. `context` holds the stored `item` and the target `status`. */
+export function parseFormValues(contentType, values, context) {
+  const fields = CONTENT_TYPES[contentType].schema.cast(
+    collectFields(contentType, values, context),
+  );
+  return {
+    fields,
+    repeats: values.frequency ? repeatEvent(fields, values).slice(1) : [],
+  };
+}

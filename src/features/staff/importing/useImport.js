@@ -1,0 +1,66 @@
+import { randomUUID } from "expo-crypto";
+import { getDocumentAsync } from "expo-document-picker";
+import { useFormik } from "formik";
+import { useEffect, useState } from "react";
+import { MAX_IMPORT_BYTES } from "../../../../domain/content/imports.js";
+import { findFieldErrors } from "../../../../domain/validation.js";
+import { useDebounce } from "../../../hooks/useDebounce.js";
+import { usePlatform } from "../../../hooks/useServices.js";
+import { useImportContentMutation } from "../../../redux/editorApi.js";
+import { IMPORT_KINDS } from "./importKinds.js";
+
+/** The state of one import. The preview follows the file and the options; only what was previewed can be confirmed. */
+export function useImport(contentType) {
+  const { functionName, optionsSchema, buildDefaults } =
+    IMPORT_KINDS[contentType];
+  const { readPickedFile } = usePlatform();
+  const [requestPreview, preview] = useImportContentMutation();
+  const [requestImport, outcome] = useImportContentMutation();
+  const [file, setFile] = useState(null);
+  const [fileError, setFileError] = useState(null);
+  const [batchId] = useState(randomUUID);
+  const [initialValues] = useState(buildDefaults);
+
+  const form = useFormik({
+    initialValues,
+    initialTouched: { firstDay: true, lastDay: true },
+    validate: (options) => findFieldErrors(optionsSchema, options),
+    onSubmit: (options) =>
+      requestImport({ ...options, functionName, file: file.base64, batchId }),
+  });
+
+  const options = useDebounce(form.values, 400);
+  useEffect(() => {
+    if (file && optionsSchema.isValidSync(options))
+      requestPreview({ ...options, functionName, file: file.base64 });
+  }, [file, options, optionsSchema, functionName, requestPreview]);
+
+  async function pickFile() {
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (!asset) return;
+    if (asset.size > MAX_IMPORT_BYTES)
+      return setFileError({ reason: "fileTooLarge" });
+    if (asset.size === 0) return setFileError({ reason: "emptyFile" });
+
+    const base64 = await readPickedFile(asset);
+    if (form.values.columns) form.setFieldValue("columns", null);
+    setFileError(null);
+    setFile({ name: asset.name, base64 });
+  }
+
+  const isPreviewCurrent = options === form.values && form.isValid;
+  return {
+    form,
+    file,
+    batchId,
+    pickFile: () =>
+      pickFile().catch(() => setFileError({ reason: "fileUnreadable" })),
+    plan: isPreviewCurrent ? preview.data : undefined,
+    isPreviewing:
+      Boolean(file) &&
+      form.isValid &&
+      (options !== form.values || preview.isLoading),
+    outcome: outcome.data,
+    error: fileError ?? preview.error ?? outcome.error,
+  };
+}
