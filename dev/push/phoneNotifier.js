@@ -1,0 +1,41 @@
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from "expo-notifications";
+
+// The app draws its own banner while it is in the foreground.
+setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+export const phoneNotifier = {
+  show({ title, body, payload }) {
+    return scheduleNotificationAsync({
+      content: { title, body, data: payload },
+      trigger: null,
+    });
+  },
+
+  subscribeToTaps(onTap) {
+    let handledId;
+
+    // The tap that launched the app can arrive both as the last response and as an event.
+    function handleResponse({ notification: { request } }) {
+      clearLastNotificationResponse();
+      if (request.identifier !== handledId) onTap(request.content.data);
+      handledId = request.identifier;
+    }
+
+    addNotificationResponseReceivedListener(handleResponse);
+    const launchResponse = getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+  },
+};
