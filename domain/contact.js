@@ -20,7 +20,7 @@ export function normalizePhoneNumber(text) {
     .replace(/\(0\)/, "")
     .replace(/[\s./()\u2010-\u2015\u202a-\u202e-]/g, "")
     .replace(/^00/, "+")
-    .replace(/^\+330?(?=\d{9}$)/, "0");
+    .replace(/^\+330?/, "0");
   return /^0\d{9}$/.test(digits) ? digits.match(/\d\d/g).join(" ") : digits;
 }
 
@@ -52,7 +52,7 @@ export function buildMailUrl(emailAddress, headers = {}) {
   const query = Object.entries(headers)
     .map(
       ([name, value]) =>
-        `${name}=${encodeURIComponent(value.replace(/\n/g, "\r\n"))}`,
+        `${name}=${encodeURIComponent(value.replace(/\r?\n/g, "\r\n"))}`,
     )
     .join("&");
   return query ? `mailto:${recipient}?${query}` : `mailto:${recipient}`;

@@ -1,10 +1,12 @@
+// Text pasted from a word processor has vertical tabs and form feeds as line breaks.
+const LINE_BREAKS = /\r\n|[\r\v\f]/g;
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f\u200b\ufeff]/g;
 const UNPAIRED_SURROGATES = /[\ud800-\udfff]/gu;
 
 /** Returns the stored form of typed text: NFC, LF line ends, trimmed, valid as UTF-8. */
 export function canonicalizeText(text) {
   return text
-    .replace(/\r\n?/g, "\n")
+    .replace(LINE_BREAKS, "\n")
     .replace(UNPAIRED_SURROGATES, "\ufffd")
     .replace(CONTROL_CHARACTERS, "")
     .normalize("NFC")

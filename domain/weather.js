@@ -56,12 +56,13 @@ function summarizeDay(day, steps) {
   const middayStep = steps.findLast((step) => step.time <= midday) ?? steps[0];
   const [wettestStep] = [...steps].sort((a, b) => b.precipMm - a.precipMm);
   const precipMm = steps.reduce((total, step) => total + step.precipMm, 0);
+  const { symbol } = precipMm >= 1 ? wettestStep : middayStep;
   return {
     day,
     minTempC: Math.min(...steps.map((step) => step.tempC)),
     maxTempC: Math.max(...steps.map((step) => step.tempC)),
     precipMm,
-    symbol: precipMm >= 1 ? wettestStep.symbol : middayStep.symbol,
+    symbol: symbol.replace("_night", "_day"),
   };
 }
 

@@ -1,5 +1,6 @@
 // A Firestore `in` filter takes at most 30 values.
 const SEARCHED_YEAR_COUNT = 30;
+const TYPED_PREFIX = /^(?:r[eé]f(?:[eé]rence)?|n[o°º]|[r#:.\s])+/i;
 
 export function buildReference(year, sequenceNumber) {
   return `R-${year}-${String(sequenceNumber).padStart(5, "0")}`;
@@ -12,7 +13,7 @@ export function buildReference(year, sequenceNumber) {
 export function listReferenceCandidates(text, currentYear) {
   const digitGroups = text
     .trim()
-    .replace(/^(r|n°|no|#)/i, "")
+    .replace(TYPED_PREFIX, "")
     .replace(/[\s_./\u2010-\u2015-]+/g, " ")
     .trim();
 
