@@ -16,6 +16,7 @@ function waitAtMost(promise, timeoutMs) {
 
 export function createOutbox({ entries, photoStore, sendReport }) {
   const sender = createOutboxSender({ entries, photoStore, sendReport });
+  const pendingSubmits = new Map();
 
   function enqueue({ id, report, photoIds }) {
     if (entries.find(id)) return;
@@ -39,11 +40,7 @@ export function createOutbox({ entries, photoStore, sendReport }) {
     entries.remove(id);
   }
 
-  /**
-   * Queues a report and waits briefly for the server. If it is refused meanwhile,
-   * the entry is removed and the refusal thrown; the photos stay with the form.
-   */
-  async function submit(submission) {
+  async function enqueueAndWait(submission) {
     enqueue(submission);
     await waitAtMost(sender.flush(), SUBMIT_WAIT_MS);
 
@@ -52,6 +49,21 @@ export function createOutbox({ entries, photoStore, sendReport }) {
       dequeue(submission.id);
       throw new AppError(error.code, error);
     }
+  }
+
+  /**
+   * Queues a report and waits briefly for the server. If it is refused meanwhile,
+   * the entry is removed and the refusal thrown; the photos stay with the form.
+   * Concurrent calls with the same id share one outcome.
+   */
+  function submit(submission) {
+    const { id } = submission;
+    if (!pendingSubmits.has(id))
+      pendingSubmits.set(
+        id,
+        enqueueAndWait(submission).finally(() => pendingSubmits.delete(id)),
+      );
+    return pendingSubmits.get(id);
   }
 
   async function remove(id) {

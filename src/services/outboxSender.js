@@ -1,3 +1,4 @@
+import { DAY_MS } from "../../domain/townTime.js";
 import { serializeError } from "../firebase/errors.js";
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -5,6 +6,12 @@ const MAX_RETRY_DELAY_MS = 30_000;
 const MIN_QUOTA_DELAY_MS = 60_000;
 // After this many server errors on one entry, the entries behind it are tried too.
 const MAX_BLOCKING_FAILURES = 5;
+
+// `retryAt` comes from the server's clock, which the device's can be far from.
+function clampRetryTime(retryAt) {
+  const now = Date.now();
+  return Math.min(Math.max(retryAt, now + MIN_QUOTA_DELAY_MS), now + DAY_MS);
+}
 
 /**
  * Creates the sender, which delivers `entries` oldest first, one at a time.
@@ -52,11 +59,7 @@ export function createOutboxSender({ entries, photoStore, sendReport }) {
     } catch (thrown) {
       const error = serializeError(thrown);
       if (error.code !== "refused") throw thrown;
-      if (error.retryAt)
-        quotaRetryTimes.set(
-          id,
-          Math.max(error.retryAt, Date.now() + MIN_QUOTA_DELAY_MS),
-        );
+      if (error.retryAt) quotaRetryTimes.set(id, clampRetryTime(error.retryAt));
       updateEntry(id, { state: "refused", error });
     } finally {
       activeRequest = null;
@@ -64,6 +67,8 @@ export function createOutboxSender({ entries, photoStore, sendReport }) {
   }
 
   function blocksLaterEntries(id, error) {
+    // Deleting an entry aborts its request, which is not a network failure.
+    if (!entries.find(id)) return false;
     if (serializeError(error).code !== "failed") return true;
     serverErrorCounts.set(id, (serverErrorCounts.get(id) ?? 0) + 1);
     return serverErrorCounts.get(id) < MAX_BLOCKING_FAILURES;

@@ -1,11 +1,15 @@
 import { readVersionedJson, writeVersionedJson } from "./versionedJson.js";
 
-function isValidEntry({ id, report, photoIds, sequence }) {
+const ENTRY_STATES = ["queued", "refused", "sent"];
+
+function isValidEntry({ id, report, photoIds, sequence, createdAt, state }) {
   return (
     id &&
     report.category &&
     Array.isArray(photoIds) &&
-    Number.isFinite(sequence)
+    Number.isFinite(sequence) &&
+    Number.isFinite(createdAt) &&
+    ENTRY_STATES.includes(state)
   );
 }
 
