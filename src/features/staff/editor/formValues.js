@@ -19,7 +19,9 @@ import {
 } from "../../../../domain/townTime.js";
 import { findFieldErrors, object } from "../../../../domain/validation.js";
 
-const clockSchema = buildPatternSchema(/^\d\d:\d\d$/).when("allDay", {
+const CLOCK_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+const clockSchema = buildPatternSchema(CLOCK_PATTERN).when("allDay", {
   is: false,
   then: (schema) => schema.required(),
 });
