@@ -21,8 +21,12 @@ async function buildRelease() {
   // Chunks are named by content, so those of an earlier town would stay.
   await rm(FUNCTIONS_OUTPUT_DIRECTORY, { recursive: true, force: true });
   await buildFunctions();
-  for (const platform of PLATFORMS)
-    exportBundle(platform, path.join(OUTPUT_DIRECTORY, platform));
+  console.log(`Bundling ${PLATFORMS.join(", ")}. This takes a few minutes.`);
+  await Promise.all(
+    PLATFORMS.map((platform) =>
+      exportBundle(platform, path.join(OUTPUT_DIRECTORY, platform)),
+    ),
+  );
   console.log(
     `Built ${town.name} for the Firebase project ${process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID}: see dist/ and functions/lib/.`,
   );
