@@ -1,25 +1,26 @@
-import { Paths } from "expo-file-system";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import NativeMap, { LocalTile, Marker } from "react-native-maps";
-import { TILE_SIZE_PX, tileSet } from "../../../components/maps/tileSet.js";
+import NativeMap, { Marker } from "react-native-maps";
 import { useColors } from "../../theme/index.js";
+import { BundledTiles } from "./BundledTiles.js";
+import {
+  buildViewportProps,
+  convertToRegion,
+  convertToViewport,
+} from "./mapViewport.js";
 
-const TILE_PATH = "tiles/{z}/{x}/{y}.png";
 const isAndroid = Platform.OS === "android";
-
-// LocalTile cannot enlarge a tile, and MapKit requests tiles one level above the map's zoom.
-const MAX_ZOOM = isAndroid ? tileSet.maxZoom : tileSet.maxZoom - 1;
-
-// Android reads its assets by relative path; iOS needs a file path, not a URL.
-function getTilePathTemplate() {
-  return isAndroid
-    ? TILE_PATH
-    : decodeURI(Paths.bundle.uri).replace("file://", "") + TILE_PATH;
-}
 
 function readEventPoint({ nativeEvent: { coordinate } }) {
   return { lat: coordinate.latitude, lon: coordinate.longitude };
+}
+
+// Android's map overwrites a child when another is inserted at its index, and misses
+// removals while its screen is covered. A new key replaces it when `markers` differ.
+function buildMapKey(markers) {
+  return isAndroid
+    ? markers.map(({ id, color }) => `${id}:${color}`).join()
+    : undefined;
 }
 
 function SizedMap({
@@ -34,72 +35,60 @@ function SizedMap({
 }) {
   const colors = useColors();
   const mapRef = useRef(null);
-  const regionRef = useRef(null);
-  const degreesAtZoomZero = (360 * width) / TILE_SIZE_PX;
-
-  // The map fits the larger delta, so a small `latitudeDelta` lets the width set the zoom.
-  function buildRegion({ latitude, longitude }, zoom) {
-    const longitudeDelta =
-      degreesAtZoomZero /
-      2 ** Math.min(Math.max(zoom, tileSet.minZoom), MAX_ZOOM);
-    return {
-      latitude,
-      longitude,
-      longitudeDelta,
-      latitudeDelta: longitudeDelta / 10,
-    };
-  }
+  const isReadyRef = useRef(false);
+  const [reportedViewport, setReportedViewport] = useState(null);
+  const viewport = reportedViewport ?? { lat, lon, zoom: initialZoom };
 
   useImperativeHandle(ref, () => ({
     zoomBy(levelCount) {
-      const region =
-        regionRef.current ??
-        buildRegion({ latitude: lat, longitude: lon }, initialZoom);
-      const zoom = Math.log2(degreesAtZoomZero / region.longitudeDelta);
-      mapRef.current.animateToRegion(buildRegion(region, zoom + levelCount));
+      const zoom = viewport.zoom + levelCount;
+      mapRef.current.animateToRegion(
+        convertToRegion({ ...viewport, zoom }, width),
+      );
     },
   }));
 
   useEffect(() => {
-    if (regionRef.current)
+    if (isReadyRef.current)
       mapRef.current.animateCamera({
         center: { latitude: lat, longitude: lon },
       });
   }, [lat, lon]);
 
+  function recordViewport(region) {
+    // The region is empty until the native view has a size.
+    if (region.longitudeDelta > 0)
+      setReportedViewport(convertToViewport(region, width));
+  }
+
   return (
     <NativeMap
+      key={buildMapKey(markers)}
+      {...buildViewportProps(viewport, width)}
       ref={mapRef}
-      aria-label={label}
+      accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
-      initialRegion={buildRegion(
-        { latitude: lat, longitude: lon },
-        initialZoom,
-      )}
-      // On iOS, LocalTile itself replaces Apple's map.
+      // On iOS, the tile layer itself replaces Apple's map.
       mapType={isAndroid ? "none" : "standard"}
-      minZoomLevel={tileSet.minZoom}
-      maxZoomLevel={MAX_ZOOM}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onRegionChangeComplete={(region) => {
-        regionRef.current = region;
+      moveOnMarkerPress={false}
+      onMapReady={() => {
+        isReadyRef.current = true;
       }}
+      onRegionChangeComplete={recordViewport}
       onPress={(event) => onPress?.(readEventPoint(event))}
     >
-      <LocalTile
-        pathTemplate={getTilePathTemplate()}
-        tileSize={TILE_SIZE_PX}
-        useAssets={isAndroid}
-      />
+      <BundledTiles />
       {markers.map((marker) => (
         <Marker
-          // Android applies `pinColor` only when it creates the marker.
-          key={`${marker.id}:${marker.color}`}
-          accessibilityLabel={marker.label}
+          key={marker.id}
+          // A native marker is named by its title; it ignores `accessibilityLabel`.
+          title={marker.label}
+          titleVisibility="hidden"
           coordinate={{ latitude: marker.lat, longitude: marker.lon }}
           pinColor={colors[marker.color ?? "mapPin"]}
           draggable={Boolean(marker.onDragEnd)}
