@@ -2,6 +2,7 @@ import {
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
   getLastNotificationResponse,
+  getPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationHandler,
 } from "expo-notifications";
@@ -17,8 +18,10 @@ setNotificationHandler({
 });
 
 export const phoneNotifier = {
-  show({ title, body, payload }) {
-    return scheduleNotificationAsync({
+  async show({ title, body, payload }) {
+    // Without the permission, iOS can reject the request.
+    if (!(await getPermissionsAsync()).granted) return;
+    await scheduleNotificationAsync({
       content: { title, body, data: payload },
       trigger: null,
     });

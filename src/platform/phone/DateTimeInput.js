@@ -2,7 +2,7 @@ import NativePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import { useState } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { ConfirmDialog } from "../../../components/Dialogs.js";
 import { Touchable } from "../../../components/Touchable.js";
 import { Typography } from "../../../components/Typography.js";
@@ -78,9 +78,15 @@ export function DateTimeInput({ mode, label, value, onChange, style }) {
             accentColor={colors.primary}
             value={iosDate}
             onValueChange={(_, pickedDate) => setIosDate(pickedDate)}
+            style={styles.iosPicker}
           />
         </ConfirmDialog>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The picker has a fixed width, which on a narrow phone extends into the dialog's padding.
+  iosPicker: { alignSelf: "center" },
+});

@@ -9,10 +9,14 @@ export function canEmbedPage(url) {
 export function EmbeddedPage({ url, title, onError }) {
   return (
     <WebView
-      aria-label={title}
+      accessibilityLabel={title}
       source={{ uri: url }}
       startInLoadingState
       onError={onError}
+      onHttpError={onError}
+      // The system can end the page's process to free memory, which leaves a blank view.
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
     />
   );
 }
