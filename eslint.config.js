@@ -23,7 +23,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 const LIBRARY_OWNERS = [
   { regex: "^@?firebase/", owner: "src/firebase/**" },
   { regex: "^react-native-mmkv$", owner: "src/storage/**" },
-  { regex: "^@?date-fns", owner: "domain/{townTime,timeFormat}.js" },
+  { regex: "^@?date-fns", owner: "domain/timeFormat.js" },
   {
     regex: "^@react-native-community/netinfo$",
     owner: "src/services/connectivity.js",

@@ -5,6 +5,7 @@ process.env.TZ = "America/New_York";
 const TRANSFORMED_PACKAGES = [
   "@?react-native(?!-(gesture-handler|paper|screens|svg)/lib/.*js$)",
   "@?expo",
+  "@iconify-icons",
   "@react-navigation",
   "@reduxjs",
   "gifted-charts-core",

@@ -38,7 +38,7 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       )}
-      {icon && !isLoading && <Icon path={icon} size={20} color={foreground} />}
+      {icon && !isLoading && <Icon icon={icon} size={20} color={foreground} />}
       <Typography variant="strong" color={foreground} isCentered>
         {label}
       </Typography>

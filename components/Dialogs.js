@@ -1,6 +1,6 @@
 // Built on React Native's Modal, which traps focus and closes on Escape or
 // Android's back button. A dialog is shown for as long as it is rendered.
-import { mdiClose } from "@mdi/js";
+import mdiClose from "@iconify-icons/mdi/close.js";
 import { Modal, View } from "react-native";
 import { useLocale } from "../src/i18n/useLocale.js";
 import { createThemedStyles, radii, spacing } from "../src/theme/index.js";
@@ -13,12 +13,16 @@ import { ScrollColumn } from "./ScrollColumn.js";
 import { TitleBar } from "./TitleBar.js";
 import { Typography } from "./Typography.js";
 
+// By default, a Modal turns an iPhone's interface to portrait.
+const ORIENTATIONS = ["portrait", "landscape"];
+
 export function Dialog({ title, onClose, children }) {
   const styles = useStyles();
   return (
     <Modal
       transparent
       statusBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
@@ -82,6 +86,7 @@ export function FullScreenDialog({ title, isWide, onClose, children }) {
   return (
     <Modal
       statusBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}

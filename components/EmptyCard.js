@@ -1,4 +1,4 @@
-import { mdiMagnify } from "@mdi/js";
+import mdiMagnify from "@iconify-icons/mdi/magnify.js";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../src/i18n/useLocale.js";
 import { spacing } from "../src/theme/index.js";
@@ -11,7 +11,7 @@ export function EmptyCard({ icon, title, message, children, ...cardProps }) {
   return (
     <Card {...cardProps} style={styles.card}>
       <View style={styles.icon}>
-        <Icon path={icon} size={42} color="accent" />
+        <Icon icon={icon} size={42} color="accent" />
       </View>
       <Typography variant="heading" isCentered>
         {title}

@@ -1,8 +1,9 @@
 import Svg, { Path } from "react-native-svg";
+import { getIconPath } from "../src/theme/iconPath.js";
 import { useColors } from "../src/theme/index.js";
 
-/** Draws a decorative Material Design icon. `path` is an export of @mdi/js; only those used are bundled. */
-export function Icon({ path, size = 22, color = "muted" }) {
+/** Draws a decorative Material Design icon. `icon` is a module of @iconify-icons/mdi, so only those used are bundled. */
+export function Icon({ icon, size = 22, color = "muted" }) {
   const colors = useColors();
   return (
     <Svg
@@ -12,7 +13,7 @@ export function Icon({ path, size = 22, color = "muted" }) {
       viewBox="0 0 24 24"
       style={{ flexShrink: 0 }}
     >
-      <Path d={path} fill={colors[color]} />
+      <Path d={getIconPath(icon)} fill={colors[color]} />
     </Svg>
   );
 }

@@ -20,7 +20,7 @@ export function IconButton({
       aria-label={label}
       style={[styles.button, isOutlined && styles.outlined, style]}
     >
-      <Icon path={icon} size={24} color={color} />
+      <Icon icon={icon} size={24} color={color} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <Typography

@@ -18,7 +18,7 @@ export function IconTile({
     <View
       style={[styles.tile, shape, { backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <Icon path={icon} size={Math.round(size * 0.52)} color={tone} />
+      <Icon icon={icon} size={Math.round(size * 0.52)} color={tone} />
     </View>
   );
 }

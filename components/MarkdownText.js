@@ -22,7 +22,7 @@ function Paragraph({ tokens }) {
         <Paragraph tokens={tokens.slice(0, imageIndex)} />
         <ArticleImage
           imageUrl={tokens[imageIndex].href}
-          alt={tokens[imageIndex].text}
+          alt={tokens[imageIndex].tokens.map(({ text }) => text).join("")}
         />
         <Paragraph tokens={tokens.slice(imageIndex + 1)} />
       </>

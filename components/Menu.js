@@ -1,4 +1,4 @@
-import { mdiChevronRight } from "@mdi/js";
+import mdiChevronRight from "@iconify-icons/mdi/chevron-right.js";
 import { Children, Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
@@ -46,7 +46,7 @@ export function MenuItem({
         ) : null}
         {children}
       </Stack>
-      {trailing ?? (containerProps.onPress && <Icon path={mdiChevronRight} />)}
+      {trailing ?? (containerProps.onPress && <Icon icon={mdiChevronRight} />)}
     </Container>
   );
 }

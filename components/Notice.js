@@ -1,9 +1,7 @@
-import {
-  mdiAlertCircleOutline,
-  mdiAlertOutline,
-  mdiCheckCircleOutline,
-  mdiInformationOutline,
-} from "@mdi/js";
+import mdiAlertCircleOutline from "@iconify-icons/mdi/alert-circle-outline.js";
+import mdiAlertOutline from "@iconify-icons/mdi/alert-outline.js";
+import mdiCheckCircleOutline from "@iconify-icons/mdi/check-circle-outline.js";
+import mdiInformationOutline from "@iconify-icons/mdi/information-outline.js";
 import { StyleSheet } from "react-native";
 import { useAnnouncement } from "../src/hooks/useAnnouncement.js";
 import { useLocale } from "../src/i18n/useLocale.js";
@@ -29,7 +27,7 @@ export function Notice({ message, tone = "info", isLive, children }) {
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Inline role={isLive ? "alert" : undefined} style={styles.message}>
-        <Icon path={TONE_ICONS[tone]} size={20} color={tone} />
+        <Icon icon={TONE_ICONS[tone]} size={20} color={tone} />
         <Typography variant="label" color={tone}>
           {message}
         </Typography>

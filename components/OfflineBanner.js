@@ -1,4 +1,4 @@
-import { mdiCloudOffOutline } from "@mdi/js";
+import mdiCloudOffOutline from "@iconify-icons/mdi/cloud-off-outline.js";
 import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
@@ -22,7 +22,7 @@ export function OfflineBanner() {
     <View role="status">
       {isVisible && (
         <Inline style={styles.banner}>
-          <Icon path={mdiCloudOffOutline} size={18} color="warning" />
+          <Icon icon={mdiCloudOffOutline} size={18} color="warning" />
           <Typography variant="label" color="warning">
             {t("common.offline")}
           </Typography>

@@ -1,4 +1,4 @@
-import { mdiArrowLeft } from "@mdi/js";
+import mdiArrowLeft from "@iconify-icons/mdi/arrow-left.js";
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { use, useEffect } from "react";

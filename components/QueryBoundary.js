@@ -1,9 +1,7 @@
-import {
-  mdiAlertCircleOutline,
-  mdiCloudOffOutline,
-  mdiLockOutline,
-  mdiMapMarkerQuestionOutline,
-} from "@mdi/js";
+import mdiAlertCircleOutline from "@iconify-icons/mdi/alert-circle-outline.js";
+import mdiCloudOffOutline from "@iconify-icons/mdi/cloud-off-outline.js";
+import mdiLockOutline from "@iconify-icons/mdi/lock-outline.js";
+import mdiMapMarkerQuestionOutline from "@iconify-icons/mdi/map-marker-question-outline.js";
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { useAnnouncement } from "../src/hooks/useAnnouncement.js";

@@ -1,4 +1,5 @@
-import { mdiClose, mdiMagnify } from "@mdi/js";
+import mdiClose from "@iconify-icons/mdi/close.js";
+import mdiMagnify from "@iconify-icons/mdi/magnify.js";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useLocale } from "../src/i18n/useLocale.js";
 import { radii, sizes, spacing, useColors } from "../src/theme/index.js";
@@ -30,7 +31,7 @@ export function SearchBox({ label, value, onChange }) {
         style={{ ...inputStyle, ...INPUT_SHAPE }}
       />
       <View style={styles.icon}>
-        <Icon path={mdiMagnify} />
+        <Icon icon={mdiMagnify} />
       </View>
       {value !== "" && (
         <IconButton

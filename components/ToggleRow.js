@@ -30,11 +30,12 @@ export function ToggleRow({
         </Stack>
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
         color={colors.primary}
+        style={styles.switch}
       />
     </Inline>
   );
@@ -48,4 +49,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
   },
+  // On iOS, Switch aligns itself with the top of its row.
+  switch: { alignSelf: "center" },
 });

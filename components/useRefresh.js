@@ -1,4 +1,4 @@
-import { mdiRefresh } from "@mdi/js";
+import mdiRefresh from "@iconify-icons/mdi/refresh.js";
 import { useState } from "react";
 import { RefreshControl } from "react-native";
 import { useLocale } from "../src/i18n/useLocale.js";

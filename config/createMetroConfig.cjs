@@ -2,8 +2,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 // Expo's tree shaking is switched on by these variables. Setting them here
 // applies it to Gradle and Xcode builds as well as to `expo export`.
-process.env.EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH = "1";
-process.env.EXPO_UNSTABLE_TREE_SHAKING = "1";
+process.env.EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH ??= "1";
+process.env.EXPO_UNSTABLE_TREE_SHAKING ??= "1";
 
 function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);

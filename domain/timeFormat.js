@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { fr } from "date-fns/locale/fr";
-import { parseDay, toWallClock } from "./townTime.js";
+import { getTownClock, getTownDay } from "./townTime.js";
 
 // Both languages use the French field order and the 24-hour clock.
 const PATTERNS = {
@@ -21,22 +21,26 @@ const PATTERNS = {
   monthYear: "MMMM yyyy",
 };
 
-function formatWallClock(wallClock, style, language) {
-  if (language !== "fr")
-    return format(wallClock, PATTERNS[style], { locale: enUS });
+const LOCALES = { fr, en: enUS };
+
+function applyPattern(day, pattern, language) {
   // French writes the first of a month as an ordinal: "1er mai".
-  const pattern =
-    wallClock.getDate() === 1
-      ? PATTERNS[style].replace("d MMM", "do MMM")
-      : PATTERNS[style];
-  return format(wallClock, pattern, { locale: fr });
+  const hasOrdinal = language === "fr" && day.endsWith("-01");
+  // date-fns reads a date in the device's zone, where no clock change skips noon.
+  const localNoon = new Date(`${day}T12:00:00`);
+  return format(
+    localNoon,
+    hasOrdinal ? pattern.replace("d MMM", "do MMM") : pattern,
+    { locale: LOCALES[language] },
+  );
 }
 
 /** Formats `instant` in town time. `style` is a key of PATTERNS. */
 export function formatInstant(instant, style, language) {
-  return formatWallClock(toWallClock(instant), style, language);
+  const pattern = PATTERNS[style].replace("HH:mm", () => getTownClock(instant));
+  return applyPattern(getTownDay(instant), pattern, language);
 }
 
 export function formatDay(day, style, language) {
-  return formatWallClock(parseDay(day), style, language);
+  return applyPattern(day, PATTERNS[style], language);
 }

@@ -1,7 +1,5 @@
 // Calendar arithmetic in the town's time zone, whatever the zone of the device.
 // An instant is epoch milliseconds, a day is "YYYY-MM-DD", a clock is "HH:mm".
-import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { addMonths } from "date-fns/addMonths";
 import { town } from "./town.js";
 
 export const MINUTE_MS = 60_000;
@@ -27,11 +25,11 @@ export function toWallClock(instant) {
       .map(({ type, value }) => [type, Number(value)]),
   );
   // With hour12: false, some engines write midnight as hour 24.
-  return new UTCDateMini(year, month - 1, day, hour % 24, minute);
+  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 
-export function parseDay(day) {
-  return new UTCDateMini(Date.parse(`${day}T00:00:00Z`));
+function parseDay(day) {
+  return new Date(`${day}T00:00:00Z`);
 }
 
 function serializeDay(date) {
@@ -81,7 +79,10 @@ export function shiftDay(day, dayCount) {
 
 /** Shifts by calendar months; 31 January plus one month is the last day of February. */
 export function shiftMonth(day, monthCount) {
-  return serializeDay(addMonths(parseDay(day), monthCount));
+  const [year, month, dayOfMonth] = day.split("-").map(Number);
+  const sameDay = Date.UTC(year, month - 1 + monthCount, dayOfMonth);
+  const lastDay = Date.UTC(year, month + monthCount, 0);
+  return serializeDay(Math.min(sameDay, lastDay));
 }
 
 export function countDaysBetween(firstDay, lastDay) {

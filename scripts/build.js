@@ -10,7 +10,6 @@ import { buildFunctions } from "./buildFunctions.js";
 
 const PLATFORMS = ["android", "ios", "web"];
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
-const FUNCTIONS_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "functions/lib");
 
 async function buildRelease() {
   loadProjectEnv(ROOT_DIRECTORY, { mode: "production" });
@@ -18,8 +17,6 @@ async function buildRelease() {
   assertReleaseSettings(process.env);
 
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
-  // Chunks are named by content, so those of an earlier town would stay.
-  await rm(FUNCTIONS_OUTPUT_DIRECTORY, { recursive: true, force: true });
   await buildFunctions();
   console.log(`Bundling ${PLATFORMS.join(", ")}. This takes a few minutes.`);
   await Promise.all(

@@ -1,4 +1,4 @@
-import { mdiClose } from "@mdi/js";
+import mdiClose from "@iconify-icons/mdi/close.js";
 import { usePlatform } from "../../src/hooks/useServices.js";
 import { useLocale } from "../../src/i18n/useLocale.js";
 import { IconButton } from "../IconButton.js";

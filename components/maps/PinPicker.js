@@ -1,10 +1,8 @@
-import {
-  mdiArrowDown,
-  mdiArrowLeft,
-  mdiArrowRight,
-  mdiArrowUp,
-  mdiCheck,
-} from "@mdi/js";
+import mdiArrowDown from "@iconify-icons/mdi/arrow-down.js";
+import mdiArrowLeft from "@iconify-icons/mdi/arrow-left.js";
+import mdiArrowRight from "@iconify-icons/mdi/arrow-right.js";
+import mdiArrowUp from "@iconify-icons/mdi/arrow-up.js";
+import mdiCheck from "@iconify-icons/mdi/check.js";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { offsetPoint } from "../../domain/geo.js";

@@ -1,4 +1,5 @@
-import { mdiMinus, mdiPlus } from "@mdi/js";
+import mdiMinus from "@iconify-icons/mdi/minus.js";
+import mdiPlus from "@iconify-icons/mdi/plus.js";
 import { useRef } from "react";
 import { View } from "react-native";
 import { usePlatform } from "../../src/hooks/useServices.js";

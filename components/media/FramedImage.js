@@ -1,4 +1,4 @@
-import { mdiImageOutline } from "@mdi/js";
+import mdiImageOutline from "@iconify-icons/mdi/image-outline.js";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -23,7 +23,7 @@ export function FramedImage({ alt, onError, style, ...imageProps }) {
     : { "aria-hidden": true };
   return (
     <View {...accessibilityProps} style={[styles.frame, style]}>
-      <Icon path={mdiImageOutline} size={28} color="inputBorder" />
+      <Icon icon={mdiImageOutline} size={28} color="inputBorder" />
       {/* A new key makes an image that failed offline load again on reconnect. */}
       <View
         aria-hidden

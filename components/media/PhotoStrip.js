@@ -1,4 +1,4 @@
-import { mdiTrashCanOutline } from "@mdi/js";
+import mdiTrashCanOutline from "@iconify-icons/mdi/trash-can-outline.js";
 import { useState } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../src/i18n/useLocale.js";

@@ -29,6 +29,6 @@ async function handleRequest(request, response) {
 export async function startStandInServer({ host = LOOPBACK_HOST, onCleanup }) {
   await checkPortsAreFree([STAND_IN_PORT]);
   const server = http.createServer(handleRequest).listen(STAND_IN_PORT, host);
-  onCleanup(() => server.close());
+  onCleanup(() => server.close().closeAllConnections());
   await once(server, "listening");
 }

@@ -1,4 +1,5 @@
 import { Path2D } from "@napi-rs/canvas";
+import { getIconPath } from "../../src/theme/iconPath.js";
 import { MARKER_SIZE } from "./labelLayout.js";
 import { COLORS } from "./style.js";
 import { getFont } from "./text.js";
@@ -30,7 +31,7 @@ function drawMarker(context, { color, icon }) {
   context.translate(-ICON_SIZE / 2, -ICON_SIZE / 2);
   context.scale(ICON_SIZE / ICON_VIEWBOX_SIZE, ICON_SIZE / ICON_VIEWBOX_SIZE);
   context.fillStyle = COLORS.white;
-  context.fill(new Path2D(icon));
+  context.fill(new Path2D(getIconPath(icon)));
 }
 
 export function drawLabel(view, { style, runs, anchor }) {

@@ -1,19 +1,17 @@
-import {
-  mdiBank,
-  mdiBasket,
-  mdiBookOpenVariant,
-  mdiChurch,
-  mdiDramaMasks,
-  mdiEmail,
-  mdiFlag,
-  mdiFlower,
-  mdiHospital,
-  mdiSchool,
-  mdiSoccer,
-  mdiSwim,
-  mdiTrain,
-  mdiTree,
-} from "@mdi/js";
+import mdiBank from "@iconify-icons/mdi/bank.js";
+import mdiBasket from "@iconify-icons/mdi/basket.js";
+import mdiBookOpenVariant from "@iconify-icons/mdi/book-open-variant.js";
+import mdiChurch from "@iconify-icons/mdi/church.js";
+import mdiDramaMasks from "@iconify-icons/mdi/drama-masks.js";
+import mdiEmail from "@iconify-icons/mdi/email.js";
+import mdiFlag from "@iconify-icons/mdi/flag.js";
+import mdiFlower from "@iconify-icons/mdi/flower.js";
+import mdiHospital from "@iconify-icons/mdi/hospital.js";
+import mdiSchool from "@iconify-icons/mdi/school.js";
+import mdiSoccer from "@iconify-icons/mdi/soccer.js";
+import mdiSwim from "@iconify-icons/mdi/swim.js";
+import mdiTrain from "@iconify-icons/mdi/train.js";
+import mdiTree from "@iconify-icons/mdi/tree.js";
 import { COLORS } from "./style.js";
 
 const PUBLIC = { size: 12, face: "semiBold", color: COLORS.blueText };

@@ -7,7 +7,15 @@ import {
   where,
 } from "firebase/firestore";
 import { subscribeWithDeviceId } from "./deviceIdentity.js";
+import { callAsDevice, getUploadTimeout } from "./functions.js";
 import { subscribeToServer } from "./reads.js";
+
+export function sendReport(connection, report, signal) {
+  return callAsDevice(connection, "createReport", report, {
+    signal,
+    timeout: getUploadTimeout(report.photos),
+  });
+}
 
 /** Listens to this device's reports that changed after the instant `cursor`. */
 export function subscribeToOwnReports(connection, cursor, observer) {

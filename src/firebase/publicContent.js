@@ -20,6 +20,11 @@ function parseItem(snapshot) {
   return item;
 }
 
+function ignoreDenial(error) {
+  if (error.code !== "permission-denied") throw error;
+  return null;
+}
+
 function buildVisibleQuery({ publicFirestore }, contentType, ...constraints) {
   return query(
     collection(publicFirestore, contentType),
@@ -41,14 +46,10 @@ export async function fetchVisibleItem(
   { contentType, id },
 ) {
   if (!documentIdSchema.required().isValidSync(id)) return null;
-  try {
-    return parseItem(
-      await fetchSnapshot(doc(publicFirestore, contentType, id)),
-    );
-  } catch (error) {
-    if (error.code === "permission-denied") return null;
-    throw error;
-  }
+  return fetchSnapshot(doc(publicFirestore, contentType, id)).then(
+    parseItem,
+    ignoreDenial,
+  );
 }
 
 /** `after` is the `{publishedAt, id}` of the last item of the previous page. */
@@ -121,11 +122,13 @@ export function countVisibleItems(connection, contentType) {
 
 /** Returns those of `ids` that are no longer visible, for one read when there is none. At most 15 ids. */
 export async function findRemovedIds(connection, contentType, ids) {
-  const idFilter = where(documentId(), "in", ids);
+  // The rules deny the whole query if one of its ids is not visible.
   const visibleCount = await fetchCount(
-    buildVisibleQuery(connection, contentType, idFilter),
-  );
+    buildVisibleQuery(connection, contentType, where(documentId(), "in", ids)),
+  ).catch(ignoreDenial);
   if (visibleCount === ids.length) return [];
-  const items = await fetchItems(connection, contentType, idFilter);
-  return ids.filter((id) => !items.some((item) => item.id === id));
+  const items = await Promise.all(
+    ids.map((id) => fetchVisibleItem(connection, { contentType, id })),
+  );
+  return ids.filter((_, index) => items[index] === null);
 }

@@ -1,15 +1,13 @@
-import {
-  mdiBookOpenVariant,
-  mdiBookOpenVariantOutline,
-  mdiBullhorn,
-  mdiBullhornOutline,
-  mdiCalendarMonth,
-  mdiCalendarMonthOutline,
-  mdiDotsHorizontalCircle,
-  mdiDotsHorizontalCircleOutline,
-  mdiHomeVariant,
-  mdiHomeVariantOutline,
-} from "@mdi/js";
+import mdiBookOpenVariant from "@iconify-icons/mdi/book-open-variant.js";
+import mdiBookOpenVariantOutline from "@iconify-icons/mdi/book-open-variant-outline.js";
+import mdiBullhorn from "@iconify-icons/mdi/bullhorn.js";
+import mdiBullhornOutline from "@iconify-icons/mdi/bullhorn-outline.js";
+import mdiCalendarMonth from "@iconify-icons/mdi/calendar-month.js";
+import mdiCalendarMonthOutline from "@iconify-icons/mdi/calendar-month-outline.js";
+import mdiDotsHorizontalCircle from "@iconify-icons/mdi/dots-horizontal-circle.js";
+import mdiDotsHorizontalCircleOutline from "@iconify-icons/mdi/dots-horizontal-circle-outline.js";
+import mdiHomeVariant from "@iconify-icons/mdi/home-variant.js";
+import mdiHomeVariantOutline from "@iconify-icons/mdi/home-variant-outline.js";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -67,7 +65,7 @@ export function TabNavigator() {
         : t(labelKey),
       tabBarIcon: ({ focused }) => (
         <Icon
-          path={focused ? activeIcon : icon}
+          icon={focused ? activeIcon : icon}
           size={26}
           color={focused ? "primary" : "muted"}
         />

@@ -1,4 +1,4 @@
-import { callAsDevice, getUploadTimeout } from "../firebase/functions.js";
+import { sendReport } from "../firebase/deviceData.js";
 import { createAppStore } from "../redux/store.js";
 import { clearStoredContent } from "../storage/contentRecords.js";
 import { outboxStorage } from "../storage/instances.js";
@@ -10,11 +10,7 @@ export function createServices({ platform, connection, pushService }) {
   const outbox = createOutbox({
     entries: createOutboxEntries(outboxStorage, clearStoredContent),
     photoStore: platform.photoStore,
-    sendReport: (report, signal) =>
-      callAsDevice(connection, "createReport", report, {
-        signal,
-        timeout: getUploadTimeout(report.photos),
-      }),
+    sendReport: (report, signal) => sendReport(connection, report, signal),
   });
   const services = { platform, connection, pushService, outbox };
   return { ...services, ...createAppStore(services) };

@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 import { AppError } from "../../domain/AppError.js";
 import {
   PHOTO_JPEG_QUALITY,
@@ -12,12 +13,15 @@ import {
   photoSchema,
 } from "../../domain/images.js";
 
-async function encodeJpeg(uri) {
+async function encodeJpeg(pickedUri, { convertHeif }) {
+  // Phones decode HEIF themselves.
+  const uri = convertHeif ? await convertHeif(pickedUri) : pickedUri;
   // The decoded image is upright; the picker's own width and height may not be.
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   if (Math.max(image.width, image.height) > PHOTO_LONG_EDGE_PX) {
     const longEdge = image.width >= image.height ? "width" : "height";
+    image.release();
     image = await context
       .resize({ [longEdge]: PHOTO_LONG_EDGE_PX })
       .renderAsync();
@@ -27,12 +31,16 @@ async function encodeJpeg(uri) {
     compress: PHOTO_JPEG_QUALITY,
     base64: true,
   };
-  return (await image.saveAsync(options)).base64;
+  const { base64 } = await image.saveAsync(options);
+  // Native bitmaps are otherwise kept until the next garbage collection.
+  image.release();
+  context.release();
+  return base64;
 }
 
 /** Scales the picked file at `uri` and returns it as a base64 JPEG without metadata. */
-export async function preparePhoto(uri) {
-  const base64 = await encodeJpeg(uri).catch(() => {
+export async function preparePhoto(uri, platform) {
+  const base64 = await encodeJpeg(uri, platform).catch(() => {
     throw new AppError("refused", { reason: "photoUnreadable" });
   });
   if (!photoSchema.isValidSync(base64))
@@ -42,6 +50,11 @@ export async function preparePhoto(uri) {
 
 function listUris(result) {
   return (result?.assets ?? []).map((asset) => asset.uri);
+}
+
+/** Before Android 10, the camera needs the storage permission, which the app does not declare. */
+export function isCameraSupported() {
+  return Platform.OS !== "android" || Platform.Version >= 29;
 }
 
 export async function pickFromCamera() {

@@ -37,11 +37,10 @@ export const INITIAL_REPORT_FIELDS = {
 const enqueueCommit = pLimit(1);
 
 /** Reads what a commit depends on. Throws a Refusal if a new report would exceed the quota. */
-async function readCommitState(reportId, deviceId) {
-  const now = Date.now();
+async function readCommitState({ id, deviceId, now }) {
   const year = getTownYear(now);
   const [report, counter, quota] = await firestore.getAll(
-    firestore.collection("reports").doc(reportId),
+    firestore.collection("reports").doc(id),
     firestore.collection("reportCounters").doc(String(year)),
     firestore.collection("reportQuotas").doc(deviceId),
   );
@@ -57,7 +56,7 @@ async function readCommitState(reportId, deviceId) {
       retryAt,
     });
   }
-  return { now, year, report, counter, quota, sentTimes };
+  return { year, report, counter, quota, sentTimes };
 }
 
 function writeIfUnchanged(batch, snapshot, data) {
@@ -66,9 +65,12 @@ function writeIfUnchanged(batch, snapshot, data) {
   else batch.create(snapshot.ref, data);
 }
 
-async function commitReport({ id, deviceId, fields, encodedPhotos }) {
-  const { now, year, report, counter, quota, sentTimes } =
-    await readCommitState(id, deviceId);
+async function commitReport({ id, deviceId, now, fields, encodedPhotos }) {
+  const { year, report, counter, quota, sentTimes } = await readCommitState({
+    id,
+    deviceId,
+    now,
+  });
   if (report.exists) return report.get("reference");
 
   const lastNumber = (counter.get("lastNumber") ?? 0) + 1;
@@ -106,16 +108,19 @@ async function commitWithRetry(submission, deadline) {
   throw new Refusal("unavailable", "serverBusy");
 }
 
-/** Stores a validated report and returns its reference. A known `id` only returns its reference. */
-export async function storeReport({ id, photos, ...fields }, deviceId) {
+/** Stores a validated report received at `now`, and returns its reference. A known `id` only returns its reference. */
+export async function storeReport(
+  { id, photos, ...fields },
+  { deviceId, now },
+) {
   const deadline = Date.now() + COMMIT_TIMEOUT_MS;
   if (photos.length > 0) {
     // A retry or an over-quota request is answered without decoding its photos.
-    const { report } = await readCommitState(id, deviceId);
+    const { report } = await readCommitState({ id, deviceId, now });
     if (report.exists) return report.get("reference");
   }
   const encodedPhotos = await Promise.all(photos.map(encodePhoto));
   return enqueueCommit(() =>
-    commitWithRetry({ id, deviceId, fields, encodedPhotos }, deadline),
+    commitWithRetry({ id, deviceId, now, fields, encodedPhotos }, deadline),
   );
 }

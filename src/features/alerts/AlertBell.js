@@ -1,4 +1,4 @@
-import { mdiBellOutline } from "@mdi/js";
+import mdiBellOutline from "@iconify-icons/mdi/bell-outline.js";
 import { useNavigation } from "@react-navigation/native";
 import { IconButton } from "../../../components/IconButton.js";
 import { useLocale } from "../../i18n/useLocale.js";

@@ -1,4 +1,5 @@
-import { mdiBellOutline, mdiCogOutline } from "@mdi/js";
+import mdiBellOutline from "@iconify-icons/mdi/bell-outline.js";
+import mdiCogOutline from "@iconify-icons/mdi/cog-outline.js";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScrollColumn } from "../../../components/ScrollColumn.js";
-import { EMERGENCY_TOPIC } from "../../../domain/alerts.js";
+import { EMERGENCY_TOPIC, REPORT_TOPIC } from "../../../domain/alerts.js";
 import { MINUTE_MS } from "../../../domain/townTime.js";
 import { useServices } from "../../hooks/useServices.js";
 import { createThemedStyles, spacing } from "../../theme/index.js";
@@ -15,6 +15,8 @@ const MAX_ALERT_AGE_MS = 15 * MINUTE_MS;
 
 function isShownByRoute(alert, route) {
   if (route.name === "Home") return alert.topicKey === EMERGENCY_TOPIC;
+  if (route.name === "StaffAlerts") return alert.topicKey !== REPORT_TOPIC;
+  if (route.name === "OwnReports") return alert.topicKey === REPORT_TOPIC;
   return route.name === "OwnReport" && route.params.id === alert.contentId;
 }
 

@@ -1,4 +1,4 @@
-import { mdiShareVariantOutline } from "@mdi/js";
+import mdiShareVariantOutline from "@iconify-icons/mdi/share-variant-outline.js";
 import { IconButton } from "../../../components/IconButton.js";
 import { useToast } from "../../../components/Toast.js";
 import { town } from "../../../domain/town.js";

@@ -2,6 +2,7 @@ import { Lexer } from "marked";
 
 function extractText(token) {
   if (token.type === "image") return "";
+  if (token.type === "br") return "\n";
   return token.tokens
     ? token.tokens.map(extractText).join("")
     : (token.text ?? token.raw);

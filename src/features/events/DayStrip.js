@@ -1,4 +1,5 @@
-import { mdiChevronLeft, mdiChevronRight } from "@mdi/js";
+import mdiChevronLeft from "@iconify-icons/mdi/chevron-left.js";
+import mdiChevronRight from "@iconify-icons/mdi/chevron-right.js";
 import { View } from "react-native";
 import { Button } from "../../../components/Button.js";
 import { IconButton } from "../../../components/IconButton.js";

@@ -1,4 +1,4 @@
-import { mdiCalendarBlankOutline } from "@mdi/js";
+import mdiCalendarBlankOutline from "@iconify-icons/mdi/calendar-blank-outline.js";
 import { Button } from "../../../components/Button.js";
 import { EmptyCard } from "../../../components/EmptyCard.js";
 import { getDayInterval } from "../../../domain/content/events.js";

@@ -1,11 +1,9 @@
-import {
-  mdiAccountGroupOutline,
-  mdiCalendarPlus,
-  mdiClockOutline,
-  mdiMapMarkerOutline,
-  mdiMapOutline,
-  mdiTicketOutline,
-} from "@mdi/js";
+import mdiAccountGroupOutline from "@iconify-icons/mdi/account-group-outline.js";
+import mdiCalendarPlus from "@iconify-icons/mdi/calendar-plus.js";
+import mdiClockOutline from "@iconify-icons/mdi/clock-outline.js";
+import mdiMapMarkerOutline from "@iconify-icons/mdi/map-marker-outline.js";
+import mdiMapOutline from "@iconify-icons/mdi/map-outline.js";
+import mdiTicketOutline from "@iconify-icons/mdi/ticket-outline.js";
 import { Button } from "../../../components/Button.js";
 import { Card } from "../../../components/Card.js";
 import { Fact } from "../../../components/Fact.js";

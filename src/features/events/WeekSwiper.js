@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Animated } from "react-native";
+import { Animated, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 const ACTIVATION_DISTANCE_PX = 12;
@@ -9,9 +9,14 @@ const SWIPE_DISTANCE_PX = 50;
 export function WeekSwiper({ onSwipe, style, children }) {
   const [translateX] = useState(() => new Animated.Value(0));
 
+  // The day under the pointer moves with it, and must not be pressed on release.
+  const [isSwiping, setIsSwiping] = useState(false);
+
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE_PX, ACTIVATION_DISTANCE_PX])
+    .onStart(() => setIsSwiping(true))
+    .onFinalize(() => setIsSwiping(false))
     .onUpdate(({ translationX }) => translateX.setValue(translationX))
     .onEnd(({ translationX }) => {
       if (Math.abs(translationX) >= SWIPE_DISTANCE_PX) {
@@ -29,7 +34,9 @@ export function WeekSwiper({ onSwipe, style, children }) {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Animated.View style={[style, { transform: [{ translateX }] }]}>
-        {children}
+        <View style={{ pointerEvents: isSwiping ? "none" : "auto" }}>
+          {children}
+        </View>
       </Animated.View>
     </GestureDetector>
   );

@@ -1,11 +1,9 @@
-import {
-  mdiClockOutline,
-  mdiDirections,
-  mdiEmailOutline,
-  mdiMapMarkerOutline,
-  mdiPhoneOutline,
-  mdiWeb,
-} from "@mdi/js";
+import mdiClockOutline from "@iconify-icons/mdi/clock-outline.js";
+import mdiDirections from "@iconify-icons/mdi/directions.js";
+import mdiEmailOutline from "@iconify-icons/mdi/email-outline.js";
+import mdiMapMarkerOutline from "@iconify-icons/mdi/map-marker-outline.js";
+import mdiPhoneOutline from "@iconify-icons/mdi/phone-outline.js";
+import mdiWeb from "@iconify-icons/mdi/web.js";
 import { Button } from "../../../components/Button.js";
 import { Card } from "../../../components/Card.js";
 import { Fact } from "../../../components/Fact.js";

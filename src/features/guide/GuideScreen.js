@@ -1,9 +1,7 @@
-import {
-  mdiAccountGroupOutline,
-  mdiBookOpenVariantOutline,
-  mdiMapMarkerOutline,
-  mdiTownHall,
-} from "@mdi/js";
+import mdiAccountGroupOutline from "@iconify-icons/mdi/account-group-outline.js";
+import mdiBookOpenVariantOutline from "@iconify-icons/mdi/book-open-variant-outline.js";
+import mdiMapMarkerOutline from "@iconify-icons/mdi/map-marker-outline.js";
+import mdiTownHall from "@iconify-icons/mdi/town-hall.js";
 import { useMemo, useState } from "react";
 import { ChipFilter } from "../../../components/Chips.js";
 import { EmptyCard, NoMatchCard } from "../../../components/EmptyCard.js";

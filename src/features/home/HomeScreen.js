@@ -1,4 +1,5 @@
-import { mdiCalendarBlankOutline, mdiNewspaperVariantOutline } from "@mdi/js";
+import mdiCalendarBlankOutline from "@iconify-icons/mdi/calendar-blank-outline.js";
+import mdiNewspaperVariantOutline from "@iconify-icons/mdi/newspaper-variant-outline.js";
 import { EmptyCard } from "../../../components/EmptyCard.js";
 import { Crest } from "../../../components/media/Crest.js";
 import { Page } from "../../../components/Page.js";

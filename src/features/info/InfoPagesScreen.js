@@ -1,4 +1,4 @@
-import { mdiFileDocumentOutline } from "@mdi/js";
+import mdiFileDocumentOutline from "@iconify-icons/mdi/file-document-outline.js";
 import { ListItemCard } from "../../../components/Menu.js";
 import { CollectionPage } from "../content/CollectionPage.js";
 

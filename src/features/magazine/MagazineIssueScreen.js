@@ -1,4 +1,5 @@
-import { mdiBookOpenPageVariantOutline, mdiOpenInNew } from "@mdi/js";
+import mdiBookOpenPageVariantOutline from "@iconify-icons/mdi/book-open-page-variant-outline.js";
+import mdiOpenInNew from "@iconify-icons/mdi/open-in-new.js";
 import { openBrowserAsync } from "expo-web-browser";
 import { useState } from "react";
 import { useSelector } from "react-redux";

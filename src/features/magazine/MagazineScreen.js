@@ -1,4 +1,4 @@
-import { mdiBookOpenPageVariantOutline } from "@mdi/js";
+import mdiBookOpenPageVariantOutline from "@iconify-icons/mdi/book-open-page-variant-outline.js";
 import { openBrowserAsync } from "expo-web-browser";
 import { usePlatform } from "../../hooks/useServices.js";
 import { CollectionPage } from "../content/CollectionPage.js";

@@ -1,4 +1,5 @@
-import { mdiRadioboxBlank, mdiRadioboxMarked } from "@mdi/js";
+import mdiRadioboxBlank from "@iconify-icons/mdi/radiobox-blank.js";
+import mdiRadioboxMarked from "@iconify-icons/mdi/radiobox-marked.js";
 import { useDispatch } from "react-redux";
 import { Icon } from "../../../components/Icon.js";
 import { MenuGroup, MenuItem } from "../../../components/Menu.js";
@@ -25,7 +26,7 @@ export function LanguageScreen() {
               title={t("language.name", { lng: language })}
               trailing={
                 <Icon
-                  path={
+                  icon={
                     language === currentLanguage
                       ? mdiRadioboxMarked
                       : mdiRadioboxBlank

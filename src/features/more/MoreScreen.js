@@ -1,17 +1,15 @@
-import {
-  mdiAccountGroupOutline,
-  mdiBadgeAccountOutline,
-  mdiBellOutline,
-  mdiBookOpenPageVariantOutline,
-  mdiEraser,
-  mdiHuman,
-  mdiInformationOutline,
-  mdiScaleBalance,
-  mdiShieldLockOutline,
-  mdiTownHall,
-  mdiTranslate,
-  mdiWeatherPartlyCloudy,
-} from "@mdi/js";
+import mdiAccountGroupOutline from "@iconify-icons/mdi/account-group-outline.js";
+import mdiBadgeAccountOutline from "@iconify-icons/mdi/badge-account-outline.js";
+import mdiBellOutline from "@iconify-icons/mdi/bell-outline.js";
+import mdiBookOpenPageVariantOutline from "@iconify-icons/mdi/book-open-page-variant-outline.js";
+import mdiEraser from "@iconify-icons/mdi/eraser.js";
+import mdiHuman from "@iconify-icons/mdi/human.js";
+import mdiInformationOutline from "@iconify-icons/mdi/information-outline.js";
+import mdiScaleBalance from "@iconify-icons/mdi/scale-balance.js";
+import mdiShieldLockOutline from "@iconify-icons/mdi/shield-lock-outline.js";
+import mdiTownHall from "@iconify-icons/mdi/town-hall.js";
+import mdiTranslate from "@iconify-icons/mdi/translate.js";
+import mdiWeatherPartlyCloudy from "@iconify-icons/mdi/weather-partly-cloudy.js";
 import { MenuGroup, MenuItem } from "../../../components/Menu.js";
 import { Page } from "../../../components/Page.js";
 import { ScrollColumn } from "../../../components/ScrollColumn.js";

@@ -1,4 +1,4 @@
-import { mdiNewspaperVariantOutline } from "@mdi/js";
+import mdiNewspaperVariantOutline from "@iconify-icons/mdi/newspaper-variant-outline.js";
 import { useState } from "react";
 import { ChipFilter } from "../../../components/Chips.js";
 import { EmptyCard } from "../../../components/EmptyCard.js";

@@ -1,4 +1,4 @@
-import { mdiNewspaperVariantOutline } from "@mdi/js";
+import mdiNewspaperVariantOutline from "@iconify-icons/mdi/newspaper-variant-outline.js";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/Card.js";

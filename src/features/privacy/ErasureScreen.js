@@ -1,4 +1,5 @@
-import { mdiCheckCircleOutline, mdiEraser } from "@mdi/js";
+import mdiCheckCircleOutline from "@iconify-icons/mdi/check-circle-outline.js";
+import mdiEraser from "@iconify-icons/mdi/eraser.js";
 import { useState } from "react";
 import { Button } from "../../../components/Button.js";
 import { Card } from "../../../components/Card.js";

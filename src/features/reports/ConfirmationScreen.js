@@ -1,4 +1,6 @@
-import { mdiAlertCircleOutline, mdiCheckBold, mdiClockOutline } from "@mdi/js";
+import mdiAlertCircleOutline from "@iconify-icons/mdi/alert-circle-outline.js";
+import mdiCheckBold from "@iconify-icons/mdi/check-bold.js";
+import mdiClockOutline from "@iconify-icons/mdi/clock-outline.js";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button.js";
 import { Card } from "../../../components/Card.js";

@@ -1,8 +1,6 @@
-import {
-  mdiCircle,
-  mdiClipboardTextClockOutline,
-  mdiPhoneAlertOutline,
-} from "@mdi/js";
+import mdiCircle from "@iconify-icons/mdi/circle.js";
+import mdiClipboardTextClockOutline from "@iconify-icons/mdi/clipboard-text-clock-outline.js";
+import mdiPhoneAlertOutline from "@iconify-icons/mdi/phone-alert-outline.js";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { Icon } from "../../../components/Icon.js";
@@ -41,7 +39,7 @@ export function NewReportScreen({ navigation }) {
             }
             trailing={
               hasUpdates ? (
-                <Icon path={mdiCircle} size={14} color="badge" />
+                <Icon icon={mdiCircle} size={14} color="badge" />
               ) : undefined
             }
             onPress={() => navigation.navigate("OwnReports")}

@@ -1,4 +1,4 @@
-import { mdiBullhornOutline } from "@mdi/js";
+import mdiBullhornOutline from "@iconify-icons/mdi/bullhorn-outline.js";
 import { Button } from "../../../components/Button.js";
 import { EmptyCard } from "../../../components/EmptyCard.js";
 import { Page } from "../../../components/Page.js";

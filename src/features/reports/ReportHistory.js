@@ -1,10 +1,8 @@
-import {
-  mdiAccountArrowRightOutline,
-  mdiImageOffOutline,
-  mdiLockOutline,
-  mdiMessageTextOutline,
-  mdiTagOutline,
-} from "@mdi/js";
+import mdiAccountArrowRightOutline from "@iconify-icons/mdi/account-arrow-right-outline.js";
+import mdiImageOffOutline from "@iconify-icons/mdi/image-off-outline.js";
+import mdiLockOutline from "@iconify-icons/mdi/lock-outline.js";
+import mdiMessageTextOutline from "@iconify-icons/mdi/message-text-outline.js";
+import mdiTagOutline from "@iconify-icons/mdi/tag-outline.js";
 import { Card } from "../../../components/Card.js";
 import { Timeline } from "../../../components/Timeline.js";
 import { findLabel, town } from "../../../domain/town.js";

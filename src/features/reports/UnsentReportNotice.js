@@ -1,4 +1,4 @@
-import { mdiTrashCanOutline } from "@mdi/js";
+import mdiTrashCanOutline from "@iconify-icons/mdi/trash-can-outline.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "../../../components/Button.js";

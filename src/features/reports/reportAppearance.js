@@ -1,17 +1,15 @@
-import {
-  mdiAlertCircleOutline,
-  mdiCheck,
-  mdiClockOutline,
-  mdiClose,
-  mdiDotsHorizontalCircleOutline,
-  mdiInboxArrowDownOutline,
-  mdiLightbulbOutline,
-  mdiRoadVariant,
-  mdiSpray,
-  mdiTrashCanOutline,
-  mdiTreeOutline,
-  mdiWrenchOutline,
-} from "@mdi/js";
+import mdiAlertCircleOutline from "@iconify-icons/mdi/alert-circle-outline.js";
+import mdiCheck from "@iconify-icons/mdi/check.js";
+import mdiClockOutline from "@iconify-icons/mdi/clock-outline.js";
+import mdiClose from "@iconify-icons/mdi/close.js";
+import mdiDotsHorizontalCircleOutline from "@iconify-icons/mdi/dots-horizontal-circle-outline.js";
+import mdiInboxArrowDownOutline from "@iconify-icons/mdi/inbox-arrow-down-outline.js";
+import mdiLightbulbOutline from "@iconify-icons/mdi/lightbulb-outline.js";
+import mdiRoadVariant from "@iconify-icons/mdi/road-variant.js";
+import mdiSpray from "@iconify-icons/mdi/spray.js";
+import mdiTrashCanOutline from "@iconify-icons/mdi/trash-can-outline.js";
+import mdiTreeOutline from "@iconify-icons/mdi/tree-outline.js";
+import mdiWrenchOutline from "@iconify-icons/mdi/wrench-outline.js";
 
 export const CATEGORY_ICONS = {
   pothole: mdiRoadVariant,

@@ -1,4 +1,5 @@
-import { mdiAccountOutline, mdiEmailOutline } from "@mdi/js";
+import mdiAccountOutline from "@iconify-icons/mdi/account-outline.js";
+import mdiEmailOutline from "@iconify-icons/mdi/email-outline.js";
 import { StyleSheet } from "react-native";
 import { IconButton } from "../../../components/IconButton.js";
 import { IconTile } from "../../../components/IconTile.js";

@@ -1,4 +1,4 @@
-import { mdiAccountGroupOutline } from "@mdi/js";
+import mdiAccountGroupOutline from "@iconify-icons/mdi/account-group-outline.js";
 import { SectionHeading } from "../../../components/SectionHeading.js";
 import { TEAM_ROLES } from "../../../domain/content/schemas.js";
 import { useLocale } from "../../i18n/useLocale.js";

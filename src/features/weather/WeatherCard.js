@@ -1,8 +1,6 @@
-import {
-  mdiChevronRight,
-  mdiWeatherCloudyAlert,
-  mdiWeatherCloudyClock,
-} from "@mdi/js";
+import mdiChevronRight from "@iconify-icons/mdi/chevron-right.js";
+import mdiWeatherCloudyAlert from "@iconify-icons/mdi/weather-cloudy-alert.js";
+import mdiWeatherCloudyClock from "@iconify-icons/mdi/weather-cloudy-clock.js";
 import { StyleSheet } from "react-native";
 import { HeroCard } from "../../../components/Card.js";
 import { Icon } from "../../../components/Icon.js";
@@ -22,7 +20,7 @@ function MissingForecast({ isLoading }) {
   return (
     <Inline gap="lg">
       <Icon
-        path={isLoading ? mdiWeatherCloudyClock : mdiWeatherCloudyAlert}
+        icon={isLoading ? mdiWeatherCloudyClock : mdiWeatherCloudyAlert}
         size={52}
         color="onHeroMuted"
       />
@@ -77,7 +75,7 @@ export function WeatherCard({
                 <Typography variant="label" color="onHero">
                   {t("weather.forecast")}
                 </Typography>
-                <Icon path={mdiChevronRight} size={20} color="onHero" />
+                <Icon icon={mdiChevronRight} size={20} color="onHero" />
               </Inline>
             )}
           </Inline>

@@ -1,18 +1,16 @@
-import {
-  mdiThermometer,
-  mdiWeatherCloudy,
-  mdiWeatherFog,
-  mdiWeatherLightningRainy,
-  mdiWeatherNight,
-  mdiWeatherNightPartlyCloudy,
-  mdiWeatherPartlyCloudy,
-  mdiWeatherPouring,
-  mdiWeatherRainy,
-  mdiWeatherSnowy,
-  mdiWeatherSnowyHeavy,
-  mdiWeatherSnowyRainy,
-  mdiWeatherSunny,
-} from "@mdi/js";
+import mdiThermometer from "@iconify-icons/mdi/thermometer.js";
+import mdiWeatherCloudy from "@iconify-icons/mdi/weather-cloudy.js";
+import mdiWeatherFog from "@iconify-icons/mdi/weather-fog.js";
+import mdiWeatherLightningRainy from "@iconify-icons/mdi/weather-lightning-rainy.js";
+import mdiWeatherNight from "@iconify-icons/mdi/weather-night.js";
+import mdiWeatherNightPartlyCloudy from "@iconify-icons/mdi/weather-night-partly-cloudy.js";
+import mdiWeatherPartlyCloudy from "@iconify-icons/mdi/weather-partly-cloudy.js";
+import mdiWeatherPouring from "@iconify-icons/mdi/weather-pouring.js";
+import mdiWeatherRainy from "@iconify-icons/mdi/weather-rainy.js";
+import mdiWeatherSnowy from "@iconify-icons/mdi/weather-snowy.js";
+import mdiWeatherSnowyHeavy from "@iconify-icons/mdi/weather-snowy-heavy.js";
+import mdiWeatherSnowyRainy from "@iconify-icons/mdi/weather-snowy-rainy.js";
+import mdiWeatherSunny from "@iconify-icons/mdi/weather-sunny.js";
 import { Icon } from "../../../components/Icon.js";
 import { parseWeatherSymbol } from "../../../domain/weather.js";
 
@@ -50,6 +48,6 @@ function selectIcon({ kind, intensity, hasThunder, isNight }) {
 
 /** `surface` is "card" or "hero". */
 export function WeatherIcon({ symbol, size = 28, surface = "card" }) {
-  const [path, colors] = selectIcon(parseWeatherSymbol(symbol) ?? {});
-  return <Icon path={path} size={size} color={colors[surface]} />;
+  const [icon, colors] = selectIcon(parseWeatherSymbol(symbol) ?? {});
+  return <Icon icon={icon} size={size} color={colors[surface]} />;
 }

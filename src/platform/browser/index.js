@@ -2,6 +2,7 @@ import { addToCalendar } from "./calendar.js";
 import { DateTimeInput } from "./DateTimeInput.js";
 import { canEmbedPage, EmbeddedPage } from "./EmbeddedPage.js";
 import { readPickedFile, shareFile, shareText } from "./sharing.js";
+import { convertHeif } from "./heif.js";
 import { buildMapsUrl } from "./mapsUrl.js";
 import { MapView } from "./MapView.js";
 import { notificationPermission } from "./notificationPermission.js";
@@ -16,6 +17,7 @@ export const browserPlatform = {
   addToCalendar,
   buildMapsUrl,
   canEmbedPage,
+  convertHeif,
   readPickedFile,
   shareFile,
   shareText,

@@ -1,5 +1,5 @@
 import "leaflet/dist/leaflet.css";
-import { mdiMapMarker } from "@mdi/js";
+import mdiMapMarker from "@iconify-icons/mdi/map-marker.js";
 import { Asset } from "expo-asset";
 import { divIcon, latLngBounds, map, marker, TileLayer, Util } from "leaflet";
 import { tileSet } from "../../../components/maps/tileSet.js";

@@ -36,7 +36,7 @@ export function CategoryField({ name, label }) {
               ]}
             >
               <Icon
-                path={CATEGORY_ICONS[category]}
+                icon={CATEGORY_ICONS[category]}
                 size={28}
                 color={isChecked ? "onPrimary" : "accent"}
               />

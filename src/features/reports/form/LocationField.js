@@ -1,4 +1,5 @@
-import { mdiCrosshairsGps, mdiMapMarkerOutline } from "@mdi/js";
+import mdiCrosshairsGps from "@iconify-icons/mdi/crosshairs-gps.js";
+import mdiMapMarkerOutline from "@iconify-icons/mdi/map-marker-outline.js";
 import { Button } from "../../../../components/Button.js";
 import { FieldFrame } from "../../../../components/forms/FieldFrame.js";
 import { useFormField } from "../../../../components/forms/useFormField.js";

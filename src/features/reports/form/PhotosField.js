@@ -1,4 +1,5 @@
-import { mdiCameraOutline, mdiImageOutline } from "@mdi/js";
+import mdiCameraOutline from "@iconify-icons/mdi/camera-outline.js";
+import mdiImageOutline from "@iconify-icons/mdi/image-outline.js";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Button } from "../../../../components/Button.js";
 import { FieldFrame } from "../../../../components/forms/FieldFrame.js";
@@ -9,6 +10,7 @@ import { MAX_REPORT_PHOTOS } from "../../../../domain/reports/schemas.js";
 import { usePlatform } from "../../../hooks/useServices.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import {
+  isCameraSupported,
   pickFromCamera,
   pickFromGallery,
   preparePhoto,
@@ -19,7 +21,8 @@ import { LocalPhoto } from "../ReportPhotos.js";
 /** The value is a list of photo store ids. `isBusy` is the form's, which must not submit while it is true. */
 export function PhotosField({ name, label, isBusy, onBusyChange }) {
   const { t } = useLocale();
-  const { photoStore } = usePlatform();
+  const platform = usePlatform();
+  const { photoStore } = platform;
   const { value: photoIds, setValue } = useFormField(name);
   const [error, setError] = useState(null);
   const freeCount = MAX_REPORT_PHOTOS - photoIds.length;
@@ -40,7 +43,7 @@ export function PhotosField({ name, label, isBusy, onBusyChange }) {
     const addedIds = [];
     for (const uri of uris.slice(0, freeCount)) {
       try {
-        addedIds.push(await photoStore.save(await preparePhoto(uri)));
+        addedIds.push(await photoStore.save(await preparePhoto(uri, platform)));
       } catch (photoError) {
         showError(photoError);
       }
@@ -77,13 +80,15 @@ export function PhotosField({ name, label, isBusy, onBusyChange }) {
       )}
       {!isBusy && freeCount > 0 && (
         <Inline wrap>
-          <Button
-            grow
-            variant="tonal"
-            icon={mdiCameraOutline}
-            label={t("photos.camera")}
-            onPress={() => pickFromCamera().then(addPhotos, showError)}
-          />
+          {isCameraSupported() && (
+            <Button
+              grow
+              variant="tonal"
+              icon={mdiCameraOutline}
+              label={t("photos.camera")}
+              onPress={() => pickFromCamera().then(addPhotos, showError)}
+            />
+          )}
           <Button
             grow
             variant="tonal"

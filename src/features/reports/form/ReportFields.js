@@ -1,4 +1,4 @@
-import { mdiSend } from "@mdi/js";
+import mdiSend from "@iconify-icons/mdi/send.js";
 import { useNavigation } from "@react-navigation/native";
 import { useFormikContext } from "formik";
 import { useEffect, useState } from "react";

@@ -1,4 +1,5 @@
-import { mdiClose, mdiLinkVariant } from "@mdi/js";
+import mdiClose from "@iconify-icons/mdi/close.js";
+import mdiLinkVariant from "@iconify-icons/mdi/link-variant.js";
 import { useState } from "react";
 import { Button } from "../../../../components/Button.js";
 import { ChipGroup } from "../../../../components/Chips.js";

@@ -1,4 +1,5 @@
-import { mdiBellRingOutline, mdiPlus } from "@mdi/js";
+import mdiBellRingOutline from "@iconify-icons/mdi/bell-ring-outline.js";
+import mdiPlus from "@iconify-icons/mdi/plus.js";
 import { Button } from "../../../../components/Button.js";
 import { Card } from "../../../../components/Card.js";
 import { EmptyCard } from "../../../../components/EmptyCard.js";

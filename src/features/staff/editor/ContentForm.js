@@ -1,4 +1,4 @@
-import { mdiEyeOutline } from "@mdi/js";
+import mdiEyeOutline from "@iconify-icons/mdi/eye-outline.js";
 import { FormikProvider } from "formik";
 import { useSelector } from "react-redux";
 import { Button } from "../../../../components/Button.js";

@@ -1,4 +1,5 @@
-import { mdiPlus, mdiTrayArrowUp } from "@mdi/js";
+import mdiPlus from "@iconify-icons/mdi/plus.js";
+import mdiTrayArrowUp from "@iconify-icons/mdi/tray-arrow-up.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useSelector } from "react-redux";

@@ -1,11 +1,9 @@
-import {
-  mdiCalendarCheckOutline,
-  mdiCalendarRemoveOutline,
-  mdiCheckAll,
-  mdiContentCopy,
-  mdiEyeOffOutline,
-  mdiTrashCanOutline,
-} from "@mdi/js";
+import mdiCalendarCheckOutline from "@iconify-icons/mdi/calendar-check-outline.js";
+import mdiCalendarRemoveOutline from "@iconify-icons/mdi/calendar-remove-outline.js";
+import mdiCheckAll from "@iconify-icons/mdi/check-all.js";
+import mdiContentCopy from "@iconify-icons/mdi/content-copy.js";
+import mdiEyeOffOutline from "@iconify-icons/mdi/eye-off-outline.js";
+import mdiTrashCanOutline from "@iconify-icons/mdi/trash-can-outline.js";
 import { useState } from "react";
 import { ConfirmDialog } from "../../../../components/Dialogs.js";
 import { MenuGroup, MenuItem } from "../../../../components/Menu.js";

@@ -1,4 +1,5 @@
-import { mdiArrowDown, mdiArrowUp } from "@mdi/js";
+import mdiArrowDown from "@iconify-icons/mdi/arrow-down.js";
+import mdiArrowUp from "@iconify-icons/mdi/arrow-up.js";
 import { IconButton } from "../../../../components/IconButton.js";
 import { Stack } from "../../../../components/Layout.js";
 import { useToast } from "../../../../components/Toast.js";

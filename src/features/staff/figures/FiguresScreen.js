@@ -1,4 +1,4 @@
-import { mdiTimerOutline } from "@mdi/js";
+import mdiTimerOutline from "@iconify-icons/mdi/timer-outline.js";
 import { Card, HeroCard } from "../../../../components/Card.js";
 import { Fact } from "../../../../components/Fact.js";
 import { QueryBoundary } from "../../../../components/QueryBoundary.js";

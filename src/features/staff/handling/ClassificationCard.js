@@ -1,4 +1,5 @@
-import { mdiAccountArrowRightOutline, mdiTagOutline } from "@mdi/js";
+import mdiAccountArrowRightOutline from "@iconify-icons/mdi/account-arrow-right-outline.js";
+import mdiTagOutline from "@iconify-icons/mdi/tag-outline.js";
 import { useState } from "react";
 import { ChipGroup } from "../../../../components/Chips.js";
 import { ConfirmDialog } from "../../../../components/Dialogs.js";

@@ -1,4 +1,5 @@
-import { mdiTrayArrowDown, mdiTuneVariant } from "@mdi/js";
+import mdiTrayArrowDown from "@iconify-icons/mdi/tray-arrow-down.js";
+import mdiTuneVariant from "@iconify-icons/mdi/tune-variant.js";
 import { useState } from "react";
 import { Button } from "../../../../components/Button.js";
 import { ChipFilter } from "../../../../components/Chips.js";

@@ -1,4 +1,4 @@
-import { mdiInboxArrowDownOutline } from "@mdi/js";
+import mdiInboxArrowDownOutline from "@iconify-icons/mdi/inbox-arrow-down-outline.js";
 import { useEffect, useState } from "react";
 import { EmptyCard, NoMatchCard } from "../../../../components/EmptyCard.js";
 import { Notice } from "../../../../components/Notice.js";

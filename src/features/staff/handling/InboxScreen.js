@@ -1,4 +1,4 @@
-import { mdiInboxArrowDownOutline } from "@mdi/js";
+import mdiInboxArrowDownOutline from "@iconify-icons/mdi/inbox-arrow-down-outline.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import { ListDetailPage } from "../shell/ListDetailPage.js";
 import { SelectionPlaceholder } from "../shell/SelectionPlaceholder.js";

@@ -1,4 +1,4 @@
-import { mdiMapMarker } from "@mdi/js";
+import mdiMapMarker from "@iconify-icons/mdi/map-marker.js";
 import { StyleSheet } from "react-native";
 import { Icon } from "../../../../components/Icon.js";
 import { Inline } from "../../../../components/Layout.js";
@@ -27,7 +27,7 @@ function Legend({ items, hasMore }) {
       </Typography>
       {Object.entries(STATUS_COLORS).map(([status, color]) => (
         <Inline key={status} gap="none">
-          <Icon path={mdiMapMarker} color={color} />
+          <Icon icon={mdiMapMarker} color={color} />
           <Typography variant="caption">
             {t(`reportLabels.statuses.${status}`)}
           </Typography>

@@ -1,4 +1,4 @@
-import { mdiMapOutline } from "@mdi/js";
+import mdiMapOutline from "@iconify-icons/mdi/map-outline.js";
 import { Button } from "../../../../components/Button.js";
 import { Card } from "../../../../components/Card.js";
 import { StaticMap } from "../../../../components/maps/StaticMap.js";

@@ -1,4 +1,4 @@
-import { mdiTextBoxOutline } from "@mdi/js";
+import mdiTextBoxOutline from "@iconify-icons/mdi/text-box-outline.js";
 import { useState } from "react";
 import { Button } from "../../../../components/Button.js";
 import { Dialog } from "../../../../components/Dialogs.js";

@@ -1,4 +1,4 @@
-import { mdiEmailOutline } from "@mdi/js";
+import mdiEmailOutline from "@iconify-icons/mdi/email-outline.js";
 import { ListItemCard } from "../../../../components/Menu.js";
 import { buildMailUrl } from "../../../../domain/contact.js";
 import { useOpenLink } from "../../../hooks/useOpenLink.js";

@@ -1,4 +1,4 @@
-import { mdiFileOutline } from "@mdi/js";
+import mdiFileOutline from "@iconify-icons/mdi/file-outline.js";
 import { Button } from "../../../../components/Button.js";
 import { Card } from "../../../../components/Card.js";
 import { Fact } from "../../../../components/Fact.js";

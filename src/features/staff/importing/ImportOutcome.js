@@ -1,4 +1,4 @@
-import { mdiCheckCircleOutline } from "@mdi/js";
+import mdiCheckCircleOutline from "@iconify-icons/mdi/check-circle-outline.js";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../../../components/Button.js";
 import { EmptyCard } from "../../../../components/EmptyCard.js";

@@ -1,4 +1,4 @@
-import { mdiLogout } from "@mdi/js";
+import mdiLogout from "@iconify-icons/mdi/logout.js";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../../../components/Button.js";

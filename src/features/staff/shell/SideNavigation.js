@@ -1,4 +1,5 @@
-import { mdiArrowLeft, mdiViewDashboardOutline } from "@mdi/js";
+import mdiArrowLeft from "@iconify-icons/mdi/arrow-left.js";
+import mdiViewDashboardOutline from "@iconify-icons/mdi/view-dashboard-outline.js";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { Fragment } from "react";
 import { ScrollView } from "react-native";
@@ -28,7 +29,7 @@ function SideLink({ titleKey, icon, route, params }) {
       onPress={() => navigation.navigate(route, params, { pop: true })}
       style={[styles.link, isCurrent && styles.currentLink]}
     >
-      <Icon path={icon} color={isCurrent ? "accent" : "muted"} />
+      <Icon icon={icon} color={isCurrent ? "accent" : "muted"} />
       <Typography variant="label" color={isCurrent ? "accent" : "body"}>
         {t(titleKey)}
       </Typography>

@@ -1,15 +1,13 @@
-import {
-  mdiAccountGroupOutline,
-  mdiBellRingOutline,
-  mdiBookOpenPageVariantOutline,
-  mdiBookOpenVariantOutline,
-  mdiCalendarBlankOutline,
-  mdiChartBar,
-  mdiFileDocumentOutline,
-  mdiInboxArrowDownOutline,
-  mdiMapOutline,
-  mdiNewspaperVariantOutline,
-} from "@mdi/js";
+import mdiAccountGroupOutline from "@iconify-icons/mdi/account-group-outline.js";
+import mdiBellRingOutline from "@iconify-icons/mdi/bell-ring-outline.js";
+import mdiBookOpenPageVariantOutline from "@iconify-icons/mdi/book-open-page-variant-outline.js";
+import mdiBookOpenVariantOutline from "@iconify-icons/mdi/book-open-variant-outline.js";
+import mdiCalendarBlankOutline from "@iconify-icons/mdi/calendar-blank-outline.js";
+import mdiChartBar from "@iconify-icons/mdi/chart-bar.js";
+import mdiFileDocumentOutline from "@iconify-icons/mdi/file-document-outline.js";
+import mdiInboxArrowDownOutline from "@iconify-icons/mdi/inbox-arrow-down-outline.js";
+import mdiMapOutline from "@iconify-icons/mdi/map-outline.js";
+import mdiNewspaperVariantOutline from "@iconify-icons/mdi/newspaper-variant-outline.js";
 
 export const CONTENT_ICONS = {
   news: mdiNewspaperVariantOutline,

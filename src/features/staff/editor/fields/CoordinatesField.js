@@ -1,4 +1,5 @@
-import { mdiMapMarkerOffOutline, mdiMapMarkerOutline } from "@mdi/js";
+import mdiMapMarkerOffOutline from "@iconify-icons/mdi/map-marker-off-outline.js";
+import mdiMapMarkerOutline from "@iconify-icons/mdi/map-marker-outline.js";
 import { useFormikContext } from "formik";
 import { useState } from "react";
 import { Button } from "../../../../../components/Button.js";

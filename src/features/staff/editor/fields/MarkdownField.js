@@ -1,10 +1,8 @@
-import {
-  mdiFormatBold,
-  mdiFormatListBulleted,
-  mdiFormatTitle,
-  mdiImagePlusOutline,
-  mdiLinkVariant,
-} from "@mdi/js";
+import mdiFormatBold from "@iconify-icons/mdi/format-bold.js";
+import mdiFormatListBulleted from "@iconify-icons/mdi/format-list-bulleted.js";
+import mdiFormatTitle from "@iconify-icons/mdi/format-title.js";
+import mdiImagePlusOutline from "@iconify-icons/mdi/image-plus-outline.js";
+import mdiLinkVariant from "@iconify-icons/mdi/link-variant.js";
 import { useState } from "react";
 import { InputField } from "../../../../../components/forms/InputField.js";
 import { useFormField } from "../../../../../components/forms/useFormField.js";

@@ -1,4 +1,5 @@
-import { mdiImageOutline, mdiTrashCanOutline } from "@mdi/js";
+import mdiImageOutline from "@iconify-icons/mdi/image-outline.js";
+import mdiTrashCanOutline from "@iconify-icons/mdi/trash-can-outline.js";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../../../components/Button.js";
 import { FieldFrame } from "../../../../../components/forms/FieldFrame.js";

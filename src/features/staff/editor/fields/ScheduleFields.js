@@ -15,7 +15,7 @@ function RepeatFields({ startDay, frequency }) {
   const { t, formatDay } = useLocale();
   const dayWords = {
     weekday: formatDay(startDay, "weekday"),
-    dayOfMonth: formatDay(startDay, "dayOfMonth"),
+    dayOfMonth: formatDay(startDay, "date").split(" ")[0],
     nth: t(`editor.repeat.ordinals.${getWeekdayOrdinal(startDay)}`),
   };
   const options = [null, ...REPEAT_FREQUENCIES].map((value) => ({

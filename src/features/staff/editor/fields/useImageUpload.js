@@ -1,5 +1,6 @@
 import { useFormikContext } from "formik";
 import { useState } from "react";
+import { usePlatform } from "../../../../hooks/useServices.js";
 import { useUploadImageMutation } from "../../../../redux/editorApi.js";
 import {
   pickFromGallery,
@@ -12,6 +13,7 @@ import {
  */
 export function useImageUpload() {
   const { status, setStatus } = useFormikContext();
+  const platform = usePlatform();
   const [uploadImage] = useUploadImageMutation();
   const [error, setError] = useState(null);
 
@@ -21,7 +23,8 @@ export function useImageUpload() {
       const [uri] = await pickFromGallery(1);
       if (!uri) return undefined;
       setStatus("uploading");
-      return (await uploadImage(await preparePhoto(uri)).unwrap()).imageUrl;
+      return (await uploadImage(await preparePhoto(uri, platform)).unwrap())
+        .imageUrl;
     } catch (thrown) {
       setError(thrown.details ?? thrown);
       return undefined;
