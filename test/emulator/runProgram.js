@@ -1,22 +1,36 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
-/** Runs `command` to completion and throws if it fails. `onCleanup` receives its termination. */
+/**
+ * Runs `commandLine` to completion and throws if it fails. `onCleanup` receives its termination.
+ * `output` is "live", "atExit" (for programs that run side by side) or "onFailure".
+ */
 export async function runProgram(
-  [command, ...commandArguments],
-  { onCleanup, env, ...options },
+  commandLine,
+  { onCleanup, output = "live", env, cwd },
 ) {
+  const [command, ...commandArguments] = commandLine;
   const child = spawn(command, commandArguments, {
-    stdio: "inherit",
+    cwd,
     env: { ...process.env, ...env },
-    ...options,
+    stdio: output === "live" ? "inherit" : ["ignore", "pipe", "pipe"],
   });
-  const exit = once(child, "exit");
+  const chunks = [];
+  for (const stream of [child.stdout, child.stderr])
+    stream?.on("data", (chunk) => chunks.push(chunk));
+
+  const completion = once(child, "close");
   onCleanup(async () => {
-    child.kill();
-    await exit;
+    child.kill("SIGINT");
+    await completion;
   });
-  const [exitCode] = await exit;
+
+  const [exitCode] = await completion;
+  if (output === "atExit" || exitCode !== 0) {
+    await new Promise((resolve) =>
+      process.stdout.write(Buffer.concat(chunks), resolve),
+    );
+  }
   if (exitCode !== 0)
     throw new Error(`${command} exited with code ${exitCode}.`);
 }
