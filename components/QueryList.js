@@ -1,13 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
+import { usePlatform } from "../src/hooks/useServices.js";
 import { useLocale } from "../src/i18n/useLocale.js";
 import { sizes, spacing } from "../src/theme/index.js";
 import { Button } from "./Button.js";
 import { Stack } from "./Layout.js";
 import { QueryBoundary } from "./QueryBoundary.js";
-
-// FlashList's default would hide items that arrive above the first visible row.
-const POSITION_OPTIONS = { disabled: true };
 
 function ListCell({ children }) {
   return <Stack style={styles.cell}>{children}</Stack>;
@@ -27,8 +24,9 @@ export function QueryList({
   ...listProps
 }) {
   const { t } = useLocale();
+  const { List } = usePlatform();
   return (
-    <FlashList
+    <List
       {...listProps}
       data={items}
       keyExtractor={(item) => item.id}
@@ -36,9 +34,10 @@ export function QueryList({
         <ListCell>{renderItem(item, index)}</ListCell>
       )}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={POSITION_OPTIONS}
+
       contentContainerStyle={styles.content}
       onEndReached={onLoadMore}
+      onEndReachedThreshold={0.5}
       ListHeaderComponent={header && <ListCell>{header}</ListCell>}
       ListEmptyComponent={
         <ListCell>

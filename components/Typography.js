@@ -22,6 +22,7 @@ export function Typography({
         {
           color: colors[color ?? DEFAULT_COLORS[variant] ?? "title"],
           flexShrink: 1,
+          minWidth: 0,
         },
         isCentered && { textAlign: "center" },
         style,

@@ -28,7 +28,7 @@ export function toWallClock(instant) {
   return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 
-function parseDay(day) {
+export function parseDay(day) {
   return new Date(`${day}T00:00:00Z`);
 }
 

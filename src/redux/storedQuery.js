@@ -1,8 +1,12 @@
 import { api } from "./api.js";
 
-// Before its first result, a query has no data to replace.
-function replaceLoadedData({ getCacheEntry, updateCachedData }, readData) {
-  if (getCacheEntry().data !== undefined) updateCachedData(readData);
+function refetchEntry(argument, { dispatch, getCacheEntry }) {
+  const endpoint = api.endpoints[getCacheEntry().endpointName];
+  // The entry has no endpoint once its screen is closed.
+  if (endpoint)
+    dispatch(
+      endpoint.initiate(argument, { subscribe: false, forceRefetch: true }),
+    );
 }
 
 /**
@@ -29,26 +33,19 @@ export function defineStoredQuery({ getRecord, select, synchronize }) {
       });
     },
 
-    async onQueryStarted(
-      argument,
-      { dispatch, getCacheEntry, queryFulfilled },
-    ) {
-      const { endpointName } = getCacheEntry();
-      const result = await queryFulfilled.catch(() => null);
-      if (!result?.meta?.isStored) return;
-      dispatch(
-        api.endpoints[endpointName].initiate(argument, {
-          subscribe: false,
-          forceRefetch: true,
-        }),
-      );
+    async onQueryStarted(argument, lifecycle) {
+      const result = await lifecycle.queryFulfilled.catch(() => null);
+      if (result?.meta?.isStored) refetchEntry(argument, lifecycle);
     },
 
     // Other queries write to the same record.
     async onCacheEntryAdded(argument, lifecycle) {
-      const unsubscribe = getRecord(argument).subscribe(() =>
-        replaceLoadedData(lifecycle, () => selectStored(argument)),
-      );
+      const unsubscribe = getRecord(argument).subscribe(() => {
+        if (!lifecycle.getCacheEntry().data) return;
+        const storedData = selectStored(argument);
+        if (storedData === undefined) refetchEntry(argument, lifecycle);
+        else lifecycle.updateCachedData(() => storedData);
+      });
       await lifecycle.cacheEntryRemoved;
       unsubscribe();
     },
@@ -67,7 +64,7 @@ export function defineDeviceQuery({ read, subscribe }) {
     async onCacheEntryAdded(_, lifecycle) {
       const { extra: services, getState } = lifecycle;
       const handleChange = () =>
-        replaceLoadedData(lifecycle, () => read(services));
+        lifecycle.updateCachedData(() => read(services));
       const unsubscribeFunctions = subscribe(services, handleChange, getState);
       await lifecycle.cacheEntryRemoved;
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

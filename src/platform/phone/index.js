@@ -7,6 +7,7 @@ import {
   shareFile,
   shareText,
 } from "./sharing.js";
+import { List } from "./List.js";
 import { buildMapsUrl } from "./mapsUrl.js";
 import { MapView } from "./MapView.js";
 import { notificationPermission } from "./notificationPermission.js";
@@ -14,6 +15,7 @@ import { photoStore } from "./photoStore.js";
 
 /** The parts that differ between the phone and the browser; see docs/architecture.md. */
 export const phonePlatform = {
+  List,
   MapView,
   EmbeddedPage,
   DateTimeInput,

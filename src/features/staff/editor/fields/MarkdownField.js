@@ -29,13 +29,20 @@ export function MarkdownField({ name, ...fieldProps }) {
   const [insertion, setInsertion] = useState(null);
   const selection = knownSelection ?? { start: text.length, end: text.length };
 
+  // The input is not focused during an edit, so it does not report the cursor's new position.
+  function applyEdit(newText) {
+    const position = Math.max(0, selection.end + newText.length - text.length);
+    setValue(newText);
+    setKnownSelection({ start: position, end: position });
+  }
+
   async function chooseImage() {
     const url = await upload.pickImage();
     if (url) setInsertion({ kind: "image", label: "", url });
   }
 
   function completeInsertion(target) {
-    setValue(
+    applyEdit(
       insertion.kind === "link"
         ? insertLink(text, selection, target)
         : insertImage(text, selection, target),
@@ -47,20 +54,20 @@ export function MarkdownField({ name, ...fieldProps }) {
     {
       key: "heading",
       icon: mdiFormatTitle,
-      onPress: () => setValue(toggleLinePrefix(text, selection, "## ")),
+      onPress: () => applyEdit(toggleLinePrefix(text, selection, "## ")),
     },
     {
       key: "bold",
       icon: mdiFormatBold,
       onPress: () =>
-        setValue(
+        applyEdit(
           applyBold(text, selection, t("editor.format.boldPlaceholder")),
         ),
     },
     {
       key: "list",
       icon: mdiFormatListBulleted,
-      onPress: () => setValue(toggleLinePrefix(text, selection, "- ")),
+      onPress: () => applyEdit(toggleLinePrefix(text, selection, "- ")),
     },
     {
       key: "link",
