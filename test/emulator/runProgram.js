@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import os from "node:os";
 
 /**
  * Runs `commandLine` to completion and throws if it fails. `onCleanup` receives its termination.
@@ -7,7 +8,7 @@ import { once } from "node:events";
  */
 export async function runProgram(
   commandLine,
-  { onCleanup, output = "live", env, cwd },
+  { onCleanup, output = "live", isLowPriority, env, cwd },
 ) {
   const [command, ...commandArguments] = commandLine;
   const child = spawn(command, commandArguments, {
@@ -15,6 +16,8 @@ export async function runProgram(
     env: { ...process.env, ...env },
     stdio: output === "live" ? "inherit" : ["ignore", "pipe", "pipe"],
   });
+  if (isLowPriority && child.pid)
+    os.setPriority(child.pid, os.constants.priority.PRIORITY_BELOW_NORMAL);
   const chunks = [];
   for (const stream of [child.stdout, child.stderr])
     stream?.on("data", (chunk) => chunks.push(chunk));

@@ -1,0 +1,157 @@
+import {
+  createStaffLogins,
+  loadSamples,
+} from "../../dev/server/loadSamples.js";
+import { callFunction, createStaff } from "../support/backend.js";
+import { DESK_VIEWPORT } from "../support/Device.js";
+import { buildAlertInput } from "../support/fixtures.js";
+import {
+  prepareForAllScreens,
+  RESIDENT_SCREENS,
+  STAFF_SCREENS,
+} from "../support/screens.js";
+import {
+  findAxeViolations,
+  findClippingAtDoubleSize,
+  NARROW_VIEWPORT,
+} from "./support/accessibilityChecks.js";
+import { expect, test } from "./support/journey.js";
+
+async function previewAlert(device) {
+  await device.choose("Emergencies");
+  await device.fillFields({ Title: "Crue", Text: "Évitez les berges." });
+  await device.press("Preview");
+}
+
+async function previewImport(device) {
+  await device.pickFiles("Choose a file", {
+    "guide.csv": Buffer.from("Nom;Téléphone\nPiscine;inconnu\n"),
+  });
+}
+
+// Dialogs and other states. `press` names the button that leads to one; `prepare` runs before that.
+const STATES = [
+  {
+    path: "/report",
+    press: "Send the report",
+    readyText: "Choose a category.",
+  },
+  {
+    path: "/report",
+    press: "Place on the map",
+    readyText: "Confirm this location",
+  },
+  {
+    path: "/my-reports/{ownReport}",
+    press: "Enlarge photo 1",
+    readyText: "Photo 1",
+  },
+  { path: "/alerts/settings", press: "Open settings", readyText: "Close" },
+  {
+    path: "/erase-my-data",
+    press: "Erase my data",
+    readyText: "Erase everything",
+  },
+  { path: "/staff/reports", press: "Filters", readyText: "Apply" },
+  {
+    path: "/staff/reports/{ownReport}",
+    press: "Ready-made replies",
+    readyText: "Close",
+  },
+  {
+    path: "/staff/reports/{ownReport}",
+    press: /^Assigned service/,
+    readyText: "Cancel",
+  },
+  {
+    path: "/staff/reports/{ownReport}",
+    press: "Remove photo 1",
+    readyText: "Remove this photo?",
+  },
+  {
+    path: "/staff/content/news/{news}",
+    press: "Preview",
+    readyText: /^\d+ \w+ \d{4}$/,
+  },
+  {
+    path: "/staff/content/news/new",
+    press: "Insert a link",
+    readyText: "Link text",
+  },
+  {
+    path: "/staff/alerts/new",
+    press: "Choose a published item",
+    readyText: /^\d+ \w+ \d{4}$/,
+  },
+  { path: "/staff/alerts/new", prepare: previewAlert, readyText: /will reach/ },
+  {
+    path: "/staff/import/guide",
+    prepare: previewImport,
+    readyText: "Import 1 item",
+  },
+  {
+    path: "/staff/import/guide",
+    prepare: previewImport,
+    press: /^Name/,
+    readyText: "Column for “Name”",
+  },
+  { path: "/staff", press: "Sign out", readyText: "Unsaved" },
+];
+
+const DESK_SCREENS = STAFF_SCREENS.filter(({ path }) =>
+  /{(ownReport|events)}|alerts$/.test(path),
+);
+
+async function checkScreens(device, screens) {
+  // Home stores the emergency, which would otherwise arrive over the sign-in form.
+  await device.launch("/");
+  await device.findButton("Dismiss").waitFor();
+  const resolvePath = await prepareForAllScreens(device);
+
+  for (const { path, prepare, press, readyText } of screens) {
+    await device.launch(resolvePath(path));
+    await prepare?.(device);
+    if (press) await device.press(press);
+    await device.findText(readyText).first().waitFor();
+
+    expect
+      .soft(await findAxeViolations(device.page), `${path} ${readyText}`)
+      .toEqual([]);
+    expect
+      .soft(await findClippingAtDoubleSize(device.page), `${path} ${readyText}`)
+      .toEqual([]);
+  }
+}
+
+test.use({ hasStandInServer: true });
+
+test("every screen and dialog passes axe in both themes, and fits with text at 200%", async ({
+  createDevice,
+}) => {
+  test.setTimeout(400_000);
+  await loadSamples({ staffIds: await createStaffLogins() });
+  await callFunction(
+    await createStaff(["editor"]),
+    "sendAlert",
+    buildAlertInput({ topicKey: "emergency" }),
+  );
+  const createSizedDevice = (viewport) =>
+    createDevice({ viewport, permissions: ["geolocation"] });
+
+  await Promise.all([
+    checkScreens(await createSizedDevice(NARROW_VIEWPORT), RESIDENT_SCREENS),
+    checkScreens(await createSizedDevice(NARROW_VIEWPORT), STAFF_SCREENS),
+    checkScreens(await createSizedDevice(NARROW_VIEWPORT), STATES),
+    checkScreens(await createSizedDevice(DESK_VIEWPORT), DESK_SCREENS),
+  ]);
+});
+
+test("the sign-in form passes axe with its errors and the offline banner", async ({
+  resident,
+}) => {
+  await resident.launch("/staff");
+  await resident.goOffline();
+  await resident.press("Sign in");
+  await resident.findRole("alert").first().waitFor();
+  expect(await findAxeViolations(resident.page)).toEqual([]);
+});

@@ -1,0 +1,1 @@
+export { serveDevBuild as default } from "../../support/devBuild.js";
