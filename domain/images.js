@@ -41,3 +41,21 @@ export function findImageIds(text) {
     getImageId,
   );
 }
+
+/** Returns `fields` without the images `imageIds`, whether a field holds their URL or Markdown. */
+export function removeImages(fields, imageIds = []) {
+  const imageUrls = imageIds.map(buildImageUrl);
+  function removeFromValue(value) {
+    if (typeof value !== "string") return value;
+    if (imageUrls.includes(value)) return null;
+    return value.replace(/!\[.*?]\((.*?)\)/g, (markup, url) =>
+      imageUrls.includes(url) ? "" : markup,
+    );
+  }
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [
+      name,
+      removeFromValue(value),
+    ]),
+  );
+}

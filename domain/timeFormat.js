@@ -6,7 +6,6 @@ import { getTownClock, getTownDay } from "./townTime.js";
 // Both languages use the French field order and the 24-hour clock.
 const PATTERNS = {
   date: "d MMMM yyyy",
-  shortDate: "d MMM yyyy",
   weekdayDate: "EEEE d MMMM",
   fullDate: "EEEE d MMMM yyyy",
   numericDateTime: "dd/MM/yyyy HH:mm",
@@ -14,7 +13,6 @@ const PATTERNS = {
   time: "HH:mm",
   weekday: "EEEE",
   shortWeekday: "EEE",
-  weekdayInitial: "EEEEE",
   dayOfMonth: "d",
   shortMonth: "MMM",
   monthInitial: "MMMMM",

@@ -80,6 +80,8 @@ async function runCommand() {
 
   // The Admin SDK reads the project id when it is imported.
   process.env.GOOGLE_CLOUD_PROJECT = projectId;
+  // With a person's credentials, Firebase Auth also requires a project to bill.
+  process.env.GOOGLE_CLOUD_QUOTA_PROJECT ??= projectId;
   return COMMANDS[commandName](
     await import("./staff/accounts.js"),
     commandArguments,

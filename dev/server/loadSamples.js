@@ -2,7 +2,7 @@ import "../../test/emulator/environment.js";
 import { buildContentData } from "../../domain/content/document.js";
 import { CONTENT_TYPES } from "../../domain/content/types.js";
 import { storeContentImage } from "../../functions/src/images/contentImages.js";
-import { firestore } from "../../functions/src/shared/admin.js";
+import { firestore } from "../../functions/src/common/admin.js";
 import { addStaffMember } from "../../scripts/staff/accounts.js";
 import { LOOPBACK_HOST, STAND_IN_PORT } from "../../test/emulator/addresses.js";
 import { STAFF_LOGINS } from "../logins.js";

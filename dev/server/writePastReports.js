@@ -10,7 +10,7 @@ import { encodePhoto } from "../../functions/src/images/encodePhoto.js";
 import { addImageDocuments } from "../../functions/src/images/imageDocuments.js";
 import { buildPublicHistoryLine } from "../../functions/src/reports/commitReportEvent.js";
 import { INITIAL_REPORT_FIELDS } from "../../functions/src/reports/storeReport.js";
-import { firestore } from "../../functions/src/shared/admin.js";
+import { firestore } from "../../functions/src/common/admin.js";
 import { splitIntoChunks } from "../../domain/lists.js";
 
 async function addPastReport(

@@ -27,7 +27,7 @@ function convertEntry({
 }
 
 /**
- * Merges outbox entries and the server's reports by id, newest first.
+ * Merges outbox entries and the server's reports by id: unsent ones first, then newest first.
  * An unsent report has no reference, and the status "queued" or "refused".
  */
 export function mergeOwnReports(outboxEntries, serverReports) {
@@ -43,5 +43,8 @@ export function mergeOwnReports(outboxEntries, serverReports) {
       localPhotoIds: hasSamePhotos ? localPhotoIds : [],
     });
   }
-  return [...reportsById.values()].sort((a, b) => b.createdAt - a.createdAt);
+  return [...reportsById.values()].sort(
+    (a, b) =>
+      Boolean(a.reference) - Boolean(b.reference) || b.createdAt - a.createdAt,
+  );
 }

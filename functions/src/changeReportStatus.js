@@ -5,8 +5,8 @@ import {
   listNextStatuses,
 } from "../../domain/reports/status.js";
 import { commitReportEvent } from "./reports/commitReportEvent.js";
-import { defineCallable } from "./shared/endpoints.js";
-import { Refusal } from "./shared/Refusal.js";
+import { defineCallable } from "./common/endpoints.js";
+import { Refusal } from "./common/Refusal.js";
 
 export const changeReportStatus = defineCallable(
   { role: "handler", schema: statusChangeSchema },

@@ -1,6 +1,6 @@
 import { alertAudienceSchema } from "../../domain/alerts.js";
 import { buildRecipientQuery } from "./alerts/recipients.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { defineCallable } from "./common/endpoints.js";
 
 export const countAlertRecipients = defineCallable(
   { role: "editor", schema: alertAudienceSchema },

@@ -1,6 +1,6 @@
 import { newReportSchema } from "../../domain/reports/schemas.js";
 import { storeReport } from "./reports/storeReport.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { defineCallable } from "./common/endpoints.js";
 
 export const createReport = defineCallable(
   // Memory covers 40 concurrent requests that each carry three 2 MB photos.

@@ -8,9 +8,9 @@ import { town } from "../../domain/town.js";
 import { syncAlertTopics } from "./alerts/syncAlertTopics.js";
 import { releaseDueImages } from "./images/contentImages.js";
 import { anonymizeReports } from "./reports/anonymizeReports.js";
-import { firestore } from "./shared/admin.js";
-import { DEFAULT_OPTIONS } from "./shared/endpoints.js";
-import { iteratePages } from "./shared/pagination.js";
+import { firestore } from "./common/admin.js";
+import { DEFAULT_OPTIONS } from "./common/endpoints.js";
+import { iteratePages } from "./common/pagination.js";
 
 function anonymizeExpiredReports(now) {
   return anonymizeReports(

@@ -1,6 +1,6 @@
 import { anonymizeReports } from "./reports/anonymizeReports.js";
-import { firestore } from "./shared/admin.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { firestore } from "./common/admin.js";
+import { defineCallable } from "./common/endpoints.js";
 
 // reportQuotas/{uid} is left to expire, so that erasing does not reset the daily limit.
 export const eraseDeviceData = defineCallable({}, async (_, { uid }) => {

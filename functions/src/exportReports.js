@@ -1,9 +1,9 @@
 import { parseSnapshot } from "../../domain/documents.js";
 import { buildReportConditions } from "../../domain/reports/filter.js";
 import { reportFilterSchema } from "../../domain/reports/schemas.js";
-import { firestore } from "./shared/admin.js";
-import { defineCallable } from "./shared/endpoints.js";
-import { Refusal } from "./shared/Refusal.js";
+import { firestore } from "./common/admin.js";
+import { defineCallable } from "./common/endpoints.js";
+import { Refusal } from "./common/Refusal.js";
 
 // Keeps the response under the 32 MB limit when every description has its maximum length.
 const MAX_EXPORTED_REPORTS = 25_000;

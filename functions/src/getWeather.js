@@ -1,5 +1,5 @@
-import { defineGetEndpoint } from "./shared/endpoints.js";
-import { Refusal } from "./shared/Refusal.js";
+import { defineGetEndpoint } from "./common/endpoints.js";
+import { Refusal } from "./common/Refusal.js";
 
 export const getWeather = defineGetEndpoint(
   { maxInstances: 3 },

@@ -1,10 +1,10 @@
 import { buildChoiceSchema, uuidSchema } from "../../domain/fieldSchemas.js";
 import { object } from "../../domain/validation.js";
 import { getImageRef, IMAGE_SIZES } from "./images/imageDocuments.js";
-import { adminAuth } from "./shared/admin.js";
-import { defineGetEndpoint, parseInput } from "./shared/endpoints.js";
-import { Refusal } from "./shared/Refusal.js";
-import { requireStaffRole } from "./shared/staffAccess.js";
+import { adminAuth } from "./common/admin.js";
+import { defineGetEndpoint, parseInput } from "./common/endpoints.js";
+import { Refusal } from "./common/Refusal.js";
+import { requireStaffRole } from "./common/staffAccess.js";
 
 const querySchema = object({
   id: uuidSchema.required(),

@@ -2,8 +2,8 @@ import { getDayInterval } from "../../domain/content/events.js";
 import { calendarImportSchema } from "../../domain/content/imports.js";
 import { runImport } from "./content/runImport.js";
 import { getImportId } from "./importing/planImport.js";
-import { firestore } from "./shared/admin.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { firestore } from "./common/admin.js";
+import { defineCallable } from "./common/endpoints.js";
 
 /** Reads the events of the period, and those imported earlier whose date has since left it. */
 async function readCandidateEvents(rows, { firstDay, lastDay }) {

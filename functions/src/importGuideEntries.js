@@ -1,7 +1,7 @@
 import { directoryImportSchema } from "../../domain/content/imports.js";
 import { runImport } from "./content/runImport.js";
-import { firestore } from "./shared/admin.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { firestore } from "./common/admin.js";
+import { defineCallable } from "./common/endpoints.js";
 
 export const importGuideEntries = defineCallable(
   {

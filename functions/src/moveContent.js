@@ -3,9 +3,9 @@ import {
   CONTENT_TYPES,
   contentMoveSchema,
 } from "../../domain/content/types.js";
-import { firestore } from "./shared/admin.js";
-import { defineCallable } from "./shared/endpoints.js";
-import { Refusal } from "./shared/Refusal.js";
+import { firestore } from "./common/admin.js";
+import { defineCallable } from "./common/endpoints.js";
+import { Refusal } from "./common/Refusal.js";
 
 function buildNeighbourQuery(item, direction) {
   const collection = item.ref.parent;

@@ -1,7 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { contentBatchSchema } from "../../domain/content/types.js";
-import { firestore } from "./shared/admin.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { firestore } from "./common/admin.js";
+import { defineCallable } from "./common/endpoints.js";
 
 const PAGE_SIZE = 500;
 

@@ -1,6 +1,6 @@
 import { imageReleaseSchema } from "../../domain/images.js";
 import { releaseContentImage } from "./images/contentImages.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { defineCallable } from "./common/endpoints.js";
 
 export const releaseImages = defineCallable(
   { role: "editor", schema: imageReleaseSchema },

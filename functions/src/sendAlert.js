@@ -1,7 +1,7 @@
 import { newAlertSchema } from "../../domain/alerts.js";
 import { deliverAlert } from "./alerts/deliverAlert.js";
 import { recordAlert } from "./alerts/recordAlert.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { defineCallable } from "./common/endpoints.js";
 
 export const sendAlert = defineCallable(
   {

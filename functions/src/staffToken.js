@@ -1,7 +1,7 @@
 import { syncAlertTopics } from "./alerts/syncAlertTopics.js";
-import { adminAuth } from "./shared/admin.js";
-import { defineCallable } from "./shared/endpoints.js";
-import { readStaffRoles } from "./shared/staffAccess.js";
+import { adminAuth } from "./common/admin.js";
+import { defineCallable } from "./common/endpoints.js";
+import { readStaffRoles } from "./common/staffAccess.js";
 
 export const staffToken = defineCallable({}, async (_, { uid, token }) => {
   const roles = await readStaffRoles(token);

@@ -1,8 +1,8 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { contentReferenceSchema } from "../../domain/content/types.js";
-import { firestore } from "./shared/admin.js";
-import { defineCallable } from "./shared/endpoints.js";
-import { Refusal } from "./shared/Refusal.js";
+import { firestore } from "./common/admin.js";
+import { defineCallable } from "./common/endpoints.js";
+import { Refusal } from "./common/Refusal.js";
 
 export const takeOverContent = defineCallable(
   { role: "editor", schema: contentReferenceSchema },

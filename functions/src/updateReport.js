@@ -2,8 +2,8 @@ import { getImageId } from "../../domain/images.js";
 import { reportUpdateSchema } from "../../domain/reports/schemas.js";
 import { deleteImageDocuments } from "./images/imageDocuments.js";
 import { commitReportEvent } from "./reports/commitReportEvent.js";
-import { defineCallable } from "./shared/endpoints.js";
-import { Refusal } from "./shared/Refusal.js";
+import { defineCallable } from "./common/endpoints.js";
+import { Refusal } from "./common/Refusal.js";
 
 const CHANGE_PLANNERS = {
   reply: ({ type, publicReply }) => ({ event: { type, publicReply } }),

@@ -1,6 +1,6 @@
 import { imageUploadSchema } from "../../domain/images.js";
 import { storeContentImage } from "./images/contentImages.js";
-import { defineCallable } from "./shared/endpoints.js";
+import { defineCallable } from "./common/endpoints.js";
 
 export const uploadImage = defineCallable(
   {

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { adminAuth, firestore } from "../../functions/src/shared/admin.js";
+import { adminAuth, firestore } from "../../functions/src/common/admin.js";
 
 const staffCollection = firestore.collection("staff");
 

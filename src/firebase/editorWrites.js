@@ -9,7 +9,7 @@ import { callAsStaff } from "./functions.js";
 
 const WRITE_TIMEOUT_MS = 10_000;
 
-/** Runs `write(transaction, storedData)` on an item that is new or the caller's own. */
+/** Runs `write(transaction, storedData)` on an item that is new or the caller's own, then releases the images not in `keptImageIds`, if given. */
 async function writeOwnItem(
   connection,
   { contentType, id, keptImageIds },
@@ -34,7 +34,7 @@ async function writeOwnItem(
   );
 
   const imageIds = previousImageIds.filter(
-    (imageId) => !keptImageIds.includes(imageId),
+    (imageId) => keptImageIds && !keptImageIds.includes(imageId),
   );
   // If this call fails, the daily function finds the unused images.
   if (imageIds.length > 0)
@@ -78,6 +78,15 @@ export function saveContentItem(
         );
       }
     },
+  );
+}
+
+export function setContentStatus(connection, { contentType, id, status }) {
+  return writeOwnItem(connection, { contentType, id }, (transaction) =>
+    transaction.update(doc(connection.staff.firestore, contentType, id), {
+      status,
+      updatedAt: serverTimestamp(),
+    }),
   );
 }
 

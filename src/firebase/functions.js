@@ -23,7 +23,10 @@ export function getUploadTimeout(base64Texts) {
 function convertHttpError({ response }) {
   if (!response?.status) return new AppError("unreachable");
   const details = response.data?.error?.details;
-  // An answer without a reason comes from a proxy or the platform, and is not a refusal.
+  // The platform rejects an expired token before the function runs, so without a reason.
+  if (response.status === 401)
+    return new AppError("denied", details ?? { reason: "signInRequired" });
+  // Any other answer without a reason comes from a proxy or the platform, and is not a refusal.
   if (!details?.reason || response.status >= 500)
     return new AppError("failed", details);
   return new AppError(

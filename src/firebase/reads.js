@@ -15,6 +15,7 @@ import { listFirestores } from "./connection.js";
 import { rejectOnTimeout } from "./errors.js";
 
 const READ_TIMEOUT_MS = 30_000;
+const LISTENER_RESTART_DELAY_MS = 30_000;
 
 export function limitReadTime(promise) {
   return rejectOnTimeout(promise, READ_TIMEOUT_MS, "offline");
@@ -38,7 +39,7 @@ export async function fetchCount(query) {
 
 /**
  * Listens to a document or a query, and returns the unsubscribe function.
- * An "offline" error does not end the subscription: data follows on reconnect.
+ * An error does not end the subscription: data follows once its cause is gone.
  */
 export function subscribeToServer(target, { onData, onError = () => {} }) {
   function handleSnapshot(snapshot) {
@@ -49,17 +50,35 @@ export function subscribeToServer(target, { onData, onError = () => {} }) {
     // The SDK raises an empty cached snapshot only once it has given up on the server.
     else if (data === null || snapshot.empty) onError(new AppError("offline"));
   }
-  return onSnapshot(
-    target,
-    { includeMetadataChanges: true },
-    handleSnapshot,
-    onError,
-  );
+
+  let unsubscribe;
+  let restartTimer;
+
+  // The SDK ends a listener on any error, including a temporary one such as an exhausted quota.
+  function handleError(error) {
+    restartTimer = setTimeout(startListener, LISTENER_RESTART_DELAY_MS);
+    onError(error);
+  }
+
+  function startListener() {
+    unsubscribe = onSnapshot(
+      target,
+      { includeMetadataChanges: true },
+      handleSnapshot,
+      handleError,
+    );
+  }
+
+  startListener();
+  return () => {
+    clearTimeout(restartTimer);
+    unsubscribe();
+  };
 }
 
-async function resetBackoff(firestore) {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
+// Both are queued in one tick: a read queued between them would fail as offline.
+function resetBackoff(firestore) {
+  return Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }
 
 /** Reconnects now rather than after the SDK's back-off of up to a minute. Rejects while offline. */

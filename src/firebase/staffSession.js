@@ -11,6 +11,8 @@ import { serializeError } from "./errors.js";
 import { callAsStaff } from "./functions.js";
 import { fetchDocuments, subscribeToServer } from "./reads.js";
 
+const VERIFICATION_RETRY_DELAY_MS = 5000;
+
 export async function signInStaff({ staff }, { email, password }) {
   await signInWithEmailAndPassword(staff.auth, email, password);
 }
@@ -37,6 +39,8 @@ export async function fetchStaffEmails({ staff }) {
 
 function watchSignedInUser(connection, user, { onMember, onOffline, onEnd }) {
   let isWatching = true;
+  let isVerified = false;
+  let retryTimer;
   let expiresAt = Infinity;
 
   async function handleStaffDocument(member) {
@@ -49,21 +53,35 @@ function watchSignedInUser(connection, user, { onMember, onOffline, onEnd }) {
       await callAsStaff(connection, "staffToken");
       await user.getIdToken(true);
     }
+    isVerified = true;
     if (isWatching) onMember(member);
   }
 
   function handleError(error) {
     if (!isWatching) return;
     const { code, reason } = serializeError(error);
-    if (code === "offline") onOffline();
     // The rules deny a user their own staff document only once the session is too old.
-    else onEnd(reason === "denied" ? "sessionExpired" : reason);
+    if (code === "denied")
+      onEnd(reason === "denied" ? "sessionExpired" : reason);
+    else if (!isVerified) onOffline();
+  }
+
+  function verifyWithRetry(member) {
+    clearTimeout(retryTimer);
+    handleStaffDocument(member).catch((error) => {
+      if (isWatching)
+        retryTimer = setTimeout(
+          () => verifyWithRetry(member),
+          VERIFICATION_RETRY_DELAY_MS,
+        );
+      handleError(error);
+    });
   }
 
   const unsubscribe = subscribeToServer(
     doc(connection.staff.firestore, "staff", user.uid),
     {
-      onData: (member) => handleStaffDocument(member).catch(handleError),
+      onData: verifyWithRetry,
       onError: handleError,
     },
   );
@@ -75,6 +93,7 @@ function watchSignedInUser(connection, user, { onMember, onOffline, onEnd }) {
   return () => {
     isWatching = false;
     unsubscribe();
+    clearTimeout(retryTimer);
     clearInterval(expiryTimer);
   };
 }

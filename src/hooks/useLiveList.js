@@ -10,6 +10,7 @@ const FIRST_PAGE_SIZE = 25;
 export function useLiveList(useListQuery, argument = {}) {
   const argumentKey = JSON.stringify(argument);
   const [paging, setPaging] = useState(null);
+  if (paging && paging.argumentKey !== argumentKey) setPaging(null);
   const maxCount =
     paging?.argumentKey === argumentKey ? paging.maxCount : FIRST_PAGE_SIZE;
   const query = useListQuery({ ...argument, maxCount });

@@ -5,6 +5,7 @@ import {
 import {
   deleteContentItem,
   saveContentItem,
+  setContentStatus,
 } from "../firebase/editorWrites.js";
 import { callAsStaff, getUploadTimeout } from "../firebase/functions.js";
 import { api, defineMutation } from "./api.js";
@@ -17,6 +18,7 @@ export const {
   useGetEditorListQuery,
   useGetEditorItemQuery,
   useSaveContentMutation,
+  useSetContentStatusMutation,
   useDeleteContentMutation,
   useTakeOverContentMutation,
   useMoveContentMutation,
@@ -28,6 +30,7 @@ export const {
     getEditorList: build.query(defineLiveListQuery(subscribeToEditorList)),
     getEditorItem: build.query(defineLiveQuery(subscribeToEditorItem)),
     saveContent: build.mutation(defineMutation(saveContentItem)),
+    setContentStatus: build.mutation(defineMutation(setContentStatus)),
     deleteContent: build.mutation(defineMutation(deleteContentItem)),
     takeOverContent: build.mutation(defineStaffCall("takeOverContent")),
     moveContent: build.mutation(defineStaffCall("moveContent")),

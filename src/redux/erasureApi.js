@@ -1,6 +1,7 @@
 import { callAsDevice } from "../firebase/functions.js";
 import { clearStoredContent } from "../storage/contentRecords.js";
 import { inboxRecord, reportsRecord } from "../storage/residentRecords.js";
+import { registrationChanged } from "./alertSettingsSlice.js";
 import { api } from "./api.js";
 import { deviceErased } from "./deviceErased.js";
 
@@ -19,7 +20,7 @@ async function eraseDevice(connection, { outbox, platform }) {
     );
     await Promise.all(outbox.list().map((entry) => outbox.remove(entry.id)));
   } finally {
-    outbox.flush();
+    outbox.start();
   }
   await platform.photoStore.clear();
   reportsRecord.clear();
@@ -32,7 +33,8 @@ export const { useEraseDeviceMutation } = api.injectEndpoints({
     eraseDevice: build.mutation({
       async queryFn(_, { dispatch }, _extraOptions, runRequest) {
         const result = await runRequest(eraseDevice);
-        if (!result.error) dispatch(deviceErased());
+        // A call that fails may still have deleted the registration.
+        dispatch(result.error ? registrationChanged(null) : deviceErased());
         return result;
       },
       invalidatesTags: ["ServerData"],

@@ -84,7 +84,7 @@ export const {
     /** A list of at most one event: the first that matches the filter and starts from `from`. */
     getNextEvent: build.query(
       defineEventsQuery({
-        getKey: () => "next",
+        getKey: (search) => `next:${JSON.stringify(search)}`,
         listEvents: (events, search) =>
           events
             .filter(

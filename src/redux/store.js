@@ -8,7 +8,10 @@ import { preferencesSlice } from "./preferencesSlice.js";
 import { readMarksSlice } from "./readMarksSlice.js";
 import { reportDraftSlice } from "./reportDraftSlice.js";
 import { staffSessionSlice } from "./staffSessionSlice.js";
-import { unsavedEditsSlice } from "./unsavedEditsSlice.js";
+import {
+  reportFormsTransform,
+  unsavedEditsSlice,
+} from "./unsavedEditsSlice.js";
 
 const PERSISTED_SLICES = [
   alertSettingsSlice,
@@ -24,6 +27,7 @@ function persistSlice({ name, reducer }) {
     key: name,
     version: 1,
     storage: createAsyncAdapter(deviceStorage),
+    transforms: [reportFormsTransform],
     // On a slow start, the default timeout would overwrite stored state with initial state.
     timeout: 0,
   };

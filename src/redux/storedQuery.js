@@ -54,18 +54,18 @@ export function defineStoredQuery({ getRecord, select, synchronize }) {
 
 /**
  * Defines a query that always answers from the device.
- *   read(services)                           its data
- *   subscribe(services, onChange, getState)  returns the functions that end its subscriptions
+ *   read(services)                 its data
+ *   subscribe(services, onChange)  returns the functions that end its subscriptions
  */
 export function defineDeviceQuery({ read, subscribe }) {
   return {
     queryFn: (_, { extra: services }) => ({ data: read(services) }),
 
     async onCacheEntryAdded(_, lifecycle) {
-      const { extra: services, getState } = lifecycle;
+      const services = lifecycle.extra;
       const handleChange = () =>
         lifecycle.updateCachedData(() => read(services));
-      const unsubscribeFunctions = subscribe(services, handleChange, getState);
+      const unsubscribeFunctions = subscribe(services, handleChange);
       await lifecycle.cacheEntryRemoved;
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     },

@@ -1,6 +1,7 @@
-// The fields that an editor has typed and not saved, per form. This is the only
-// staff data on the device; it survives a session's end but not a sign-out.
+// The fields that a staff member has typed and not saved, per form. They survive
+// a session's end but not a sign-out, and are the only staff data on the device.
 import { createSlice } from "@reduxjs/toolkit";
+import { createTransform } from "redux-persist";
 
 export const unsavedEditsSlice = createSlice({
   name: "unsavedEdits",
@@ -25,3 +26,24 @@ export const unsavedEditsSlice = createSlice({
 
 export const { editsChanged, allEditsDiscarded } = unsavedEditsSlice.actions;
 export const { selectUnsavedForms } = unsavedEditsSlice.selectors;
+
+function omitReportForms(forms) {
+  return Object.fromEntries(
+    Object.entries(forms).filter(
+      ([formKey]) => !formKey.startsWith("reports/"),
+    ),
+  );
+}
+
+/** Keeps replies and notes in memory only, because they can concern a resident. */
+export const reportFormsTransform = createTransform(
+  (byStaffId) =>
+    Object.fromEntries(
+      Object.entries(byStaffId).map(([staffId, forms]) => [
+        staffId,
+        omitReportForms(forms),
+      ]),
+    ),
+  null,
+  { whitelist: ["byStaffId"] },
+);

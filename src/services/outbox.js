@@ -85,6 +85,17 @@ export function createOutbox({ entries, photoStore, sendReport }) {
   }
 
   const { find, list, subscribe } = entries;
-  const { flush, restart, stop } = sender;
-  return { find, list, subscribe, submit, remove, prune, flush, restart, stop };
+  const { start, flush, restart, stop } = sender;
+  return {
+    find,
+    list,
+    subscribe,
+    submit,
+    remove,
+    prune,
+    start,
+    flush,
+    restart,
+    stop,
+  };
 }

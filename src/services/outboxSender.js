@@ -103,7 +103,6 @@ export function createOutboxSender({ entries, photoStore, sendReport }) {
   /** Tries every due entry, and resolves when the sender is idle. */
   function flush() {
     clearTimeout(retryTimer);
-    isStopped = false;
     isRerunRequested = true;
     activeRun ??= runUntilIdle();
     return activeRun;
@@ -121,11 +120,17 @@ export function createOutboxSender({ entries, photoStore, sendReport }) {
     if (activeRequest?.id === id) activeRequest.controller.abort();
   }
 
+  function start() {
+    isStopped = false;
+    return flush();
+  }
+
+  /** Sends nothing more, even on flush, until `start` is called. */
   function stop() {
     isStopped = true;
     clearTimeout(retryTimer);
     activeRequest?.controller.abort();
   }
 
-  return { flush, restart, abortEntry, stop };
+  return { start, flush, restart, abortEntry, stop };
 }

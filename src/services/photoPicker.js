@@ -13,7 +13,7 @@ import {
   photoSchema,
 } from "../../domain/images.js";
 
-async function encodeJpeg(pickedUri, { convertHeif }) {
+async function encodeJpeg(pickedUri, { convertHeif, deleteTemporaryFile }) {
   // Phones decode HEIF themselves.
   const uri = convertHeif ? await convertHeif(pickedUri) : pickedUri;
   // The decoded image is upright; the picker's own width and height may not be.
@@ -31,10 +31,13 @@ async function encodeJpeg(pickedUri, { convertHeif }) {
     compress: PHOTO_JPEG_QUALITY,
     base64: true,
   };
-  const { base64 } = await image.saveAsync(options);
+  const { base64, uri: encodedUri } = await image.saveAsync(options);
   // Native bitmaps are otherwise kept until the next garbage collection.
   image.release();
   context.release();
+  [pickedUri, uri, encodedUri].forEach((fileUri) =>
+    deleteTemporaryFile(fileUri),
+  );
   return base64;
 }
 

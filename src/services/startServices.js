@@ -3,6 +3,7 @@ import { selectSubscription } from "../redux/alertSettingsSlice.js";
 import { observeStore } from "../redux/observeStore.js";
 import { staffSessionChanged } from "../redux/staffSessionSlice.js";
 import { reportsRecord } from "../storage/residentRecords.js";
+import { receiveAlerts } from "./alertReception.js";
 import { syncRegistration } from "./alertRegistration.js";
 import { watchConnectivity } from "./connectivity.js";
 
@@ -38,6 +39,7 @@ export function startServices({
 
   const stopFunctions = [
     outbox.stop,
+    ...receiveAlerts({ connection, store }),
     () => clearTimeout(retryTimer),
     observeStore(store, selectSubscription, syncSubscription),
     watchStaffSession(connection, (session) => {
@@ -59,7 +61,7 @@ export function startServices({
     }),
   ];
 
-  outbox.flush();
+  outbox.start();
   outbox.prune(reportsRecord.read().map((report) => report.id));
   syncSubscription();
   return () => stopFunctions.forEach((stop) => stop());

@@ -135,6 +135,7 @@ describe("links and images", () => {
 
 describe("an excerpt", () => {
   for (const [name, markdown, expected] of [
+    ["keeps a hard line break", "a\\\nb", "a\nb"],
     [
       "is the first paragraph without markup",
       "Un **grand** [bal](https://example.org).\n\nSuite",

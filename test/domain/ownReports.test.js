@@ -50,14 +50,14 @@ describe("My reports", () => {
     ).toMatchObject([{ localPhotoIds: [] }]);
   });
 
-  test("both sources are ordered together, newest first", () => {
+  test("an unsent report comes first, then the others from the newest", () => {
     const reports = [
       { ...REPORT, id: "old", createdAt: 1 },
       { ...REPORT, id: "new" },
     ];
     expect(mergeOwnReports([ENTRY], reports).map(({ id }) => id)).toEqual([
-      "new",
       "a",
+      "new",
       "old",
     ]);
   });

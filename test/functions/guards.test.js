@@ -3,7 +3,7 @@ import "../emulator/environment.js";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 import { expect } from "expect";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { STAFF_ROLES } from "../../domain/staff.js";
 import * as deployedFunctions from "../../functions/src/index.js";
 import { getFunctionsUrl } from "../emulator/addresses.js";

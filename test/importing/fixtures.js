@@ -2,7 +2,7 @@ import { getTownClock, getTownDay } from "../../domain/townTime.js";
 import { planImport } from "../../functions/src/importing/planImport.js";
 import { readCalendar } from "../../functions/src/importing/readCalendar.js";
 import { readDirectory } from "../../functions/src/importing/readDirectory.js";
-import { Refusal } from "../../functions/src/shared/Refusal.js";
+import { Refusal } from "../../functions/src/common/Refusal.js";
 
 export const EDITOR_ID = "editor";
 export const CALENDAR_OPTIONS = {

@@ -81,7 +81,7 @@ test("a preview gives the reach, and cancelling it sends nothing", async ({
   expect(await countDocuments("alerts")).toBe(0);
 });
 
-test("confirming again after a lost answer sends one alert", async ({
+test("confirming again after a lost answer and a restart sends one alert", async ({
   openAsStaff,
 }) => {
   const editor = await openAsStaff("editor", "/staff/alerts/new");
@@ -93,6 +93,8 @@ test("confirming again after a lost answer sends one alert", async ({
   await previewAlert(editor, "Civic life", "Élections");
   await editor.press("Confirm and send");
   await editor.findText(/not responding/).waitFor();
+  await editor.launch("/staff/alerts/new");
+  await editor.press("Preview");
   await editor.findButton("Confirm and send").dblclick();
 
   await editor.findText(/^Alert sent/).waitFor();
@@ -190,6 +192,18 @@ test("an emergency sent before the install stays on Home until it is dismissed",
   await resident.launch("/");
   await resident.findButton("Alerts, 1 unread").waitFor();
   await expect(resident.findText("Crue")).toHaveCount(0);
+});
+
+test("an emergency shows once the master switch is turned back on", async ({
+  resident,
+}) => {
+  await resident.launch("/alerts/settings");
+  await resident.findRole("switch", "Receive alerts").click();
+  await expectRegistration(resident, { masterEnabled: false });
+  await sendAlert({ topicKey: "emergency", title: "Crue" });
+
+  await resident.findRole("switch", "Receive alerts").click();
+  await expect(resident.findText("Crue")).toBeVisible();
 });
 
 test.describe("a notification tapped while the app is closed", () => {

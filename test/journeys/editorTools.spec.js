@@ -143,6 +143,24 @@ test("duplicating a colleague's item gives the editor a draft", async ({
   ]);
 });
 
+test("saving again after a lost answer and a restart creates one item", async ({
+  openAsStaff,
+}) => {
+  const editor = await openAsStaff("editor", "/staff/content/infoPages/new");
+  await editor.context.route(/documents:commit/, (route) =>
+    route.fetch().then(() => route.abort()),
+  );
+  await editor.fillFields({ Title: "Déchets", Text: "Horaires" });
+  await editor.press("Save");
+  await editor.findText(/You are offline/).waitFor();
+
+  await editor.context.unrouteAll({ behavior: "wait" });
+  await editor.launch("/staff/content/infoPages/new");
+  await editor.press("Save");
+  await editor.findButton("Duplicate").waitFor();
+  expect(await countDocuments("infoPages")).toBe(1);
+});
+
 test.describe("typed text survives", () => {
   test("going back and a restart", async ({ openAsStaff }) => {
     const editor = await openOwnNews(openAsStaff);
@@ -150,6 +168,17 @@ test.describe("typed text survives", () => {
     await expect(editor.findButton(/Travaux/)).toContainText("Unsaved");
     await editor.launch("/staff/content/news/item");
     await expect(editor.findField("Text")).toHaveValue("Ma saisie");
+  });
+
+  test("a change of status, which does not save it", async ({
+    openAsStaff,
+  }) => {
+    const editor = await openOwnNews(openAsStaff);
+    await editor.press("Unpublish");
+    await editor.findButton("Publish").waitFor();
+
+    await expect(editor.findField("Text")).toHaveValue("Ma saisie");
+    expect((await readDocument("news/item")).body).not.toBe("Ma saisie");
   });
 
   test("a save that fails offline", async ({ openAsStaff }) => {

@@ -119,6 +119,35 @@ test("category, service, note and photo removal each leave a line in the history
   ]);
 });
 
+test("a typed note survives going back, without being written to the device", async ({
+  openAsStaff,
+}) => {
+  await seedReports();
+  const handler = await openAsStaff("handler", "/staff/reports");
+  await handler.press(REPORT_ROW);
+  await handler.fillFields({ "Internal note": "Rappeler Dupont" });
+  await handler.press("Back");
+  await handler.press(REPORT_ROW);
+
+  await expect(handler.findField("Internal note")).toHaveValue(
+    "Rappeler Dupont",
+  );
+  expect(await handler.dumpStorage()).not.toContain("Dupont");
+});
+
+test("an open report is brought up to date when the network returns", async ({
+  openAsStaff,
+}) => {
+  const [{ id }] = await seedReports();
+  const handler = await openAsStaff("handler", `/staff/reports/${id}`);
+  await handler.findText("History").waitFor();
+  await handler.goOffline();
+  await seedReports();
+  await handler.goOnline();
+
+  await expect(handler.findText("Likely duplicate")).toBeVisible();
+});
+
 test("the e-mail to the resident is prefilled, and the reply stays text", async ({
   openAsStaff,
 }) => {

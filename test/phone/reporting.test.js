@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, Paths } from "expo-file-system";
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -73,11 +73,10 @@ describe("photos", () => {
     ]);
   });
 
-  test("a photo is copied to the documents directory, and outlives the picker's file", async () => {
-    const result = createPickerResult(CAMERA_SIZE);
-    launchCameraAsync.mockResolvedValue(result);
+  test("a photo is copied to the documents directory, and no copy stays in the cache", async () => {
+    launchCameraAsync.mockResolvedValue(createPickerResult(CAMERA_SIZE));
     await pressControl(t("photos.camera"));
-    new File(result.assets[0].uri).delete();
+    expect(Paths.cache.list()).toEqual([]);
 
     const [storedFile] = new Directory(Paths.document, "report-photos").list();
     const { photos } = await sendReportForm();

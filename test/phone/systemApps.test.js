@@ -27,10 +27,6 @@ import {
 const ENCODED_CENTRE = `${town.centre.lat}%2C${town.centre.lon}`;
 
 describe("calendar", () => {
-  beforeEach(() =>
-    jest.spyOn(Platform, "Version", "get").mockReturnValue("18.0"),
-  );
-
   test("a timed event keeps its instants and the town's zone", async () => {
     await launchApp(`events/${concert.id}`);
     await pressControl(t("events.addToCalendar"));

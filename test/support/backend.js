@@ -3,7 +3,7 @@ import "../emulator/environment.js";
 import { randomUUID } from "node:crypto";
 import { parseSnapshot } from "../../domain/documents.js";
 import { DAY_MS } from "../../domain/townTime.js";
-import { adminAuth, firestore } from "../../functions/src/shared/admin.js";
+import { adminAuth, firestore } from "../../functions/src/common/admin.js";
 import { getFunctionsUrl, PROJECT_ID } from "../emulator/addresses.js";
 
 export { adminAuth, firestore };

@@ -1,6 +1,6 @@
 import { FieldPath, GrpcStatus } from "firebase-admin/firestore";
-import { firestore } from "../shared/admin.js";
-import { iteratePages } from "../shared/pagination.js";
+import { firestore } from "../common/admin.js";
+import { iteratePages } from "../common/pagination.js";
 import { buildInboxEntry } from "./inboxEntry.js";
 import { buildRecipientQuery } from "./recipients.js";
 

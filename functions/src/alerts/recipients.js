@@ -1,5 +1,5 @@
 import { isTopicLocked } from "../../../domain/alerts.js";
-import { firestore } from "../shared/admin.js";
+import { firestore } from "../common/admin.js";
 
 /** Builds the query of the devices whose registration accepts `topicKey`. */
 export function buildRecipientQuery(topicKey) {

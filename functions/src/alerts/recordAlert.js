@@ -5,8 +5,8 @@ import {
   convertInstantsToDates,
   parseSnapshot,
 } from "../../../domain/documents.js";
-import { firestore } from "../shared/admin.js";
-import { Refusal } from "../shared/Refusal.js";
+import { firestore } from "../common/admin.js";
+import { Refusal } from "../common/Refusal.js";
 
 async function requireVisibleContent(transaction, { contentType, contentId }) {
   const item = await transaction.get(

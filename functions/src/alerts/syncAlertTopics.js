@@ -1,6 +1,6 @@
 import { isTopicLocked, TOPIC_KEYS } from "../../../domain/alerts.js";
 import { town } from "../../../domain/town.js";
-import { firestore } from "../shared/admin.js";
+import { firestore } from "../common/admin.js";
 
 /** Makes the `alertTopics` collection equal to the topics of town.json. */
 export async function syncAlertTopics() {

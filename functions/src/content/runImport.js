@@ -4,8 +4,8 @@ import { buildContentData } from "../../../domain/content/document.js";
 import { parseSnapshot } from "../../../domain/documents.js";
 import { splitIntoChunks } from "../../../domain/lists.js";
 import { planImport } from "../importing/planImport.js";
-import { firestore } from "../shared/admin.js";
-import { Refusal } from "../shared/Refusal.js";
+import { firestore } from "../common/admin.js";
+import { Refusal } from "../common/Refusal.js";
 
 // A commit holds a few megabytes, and an item's text can reach 60 KB.
 const ITEMS_PER_COMMIT = 50;

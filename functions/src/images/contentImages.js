@@ -2,8 +2,8 @@
 // schedules a periodic check for abandoned uploads and releases that never arrived.
 import { CONTENT_TYPE_NAMES } from "../../../domain/content/types.js";
 import { DAY_MS } from "../../../domain/townTime.js";
-import { firestore } from "../shared/admin.js";
-import { iteratePages } from "../shared/pagination.js";
+import { firestore } from "../common/admin.js";
+import { iteratePages } from "../common/pagination.js";
 import { encodePhoto } from "./encodePhoto.js";
 import {
   addImageDocuments,

@@ -3,7 +3,7 @@ import {
   PHOTO_JPEG_QUALITY,
   PHOTO_LONG_EDGE_PX,
 } from "../../../domain/images.js";
-import { Refusal } from "../shared/Refusal.js";
+import { Refusal } from "../common/Refusal.js";
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_INPUT_PIXELS = 25_000_000;

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { buildImageUrl } from "../../../domain/images.js";
-import { firestore } from "../shared/admin.js";
+import { firestore } from "../common/admin.js";
 
 export const IMAGE_SIZES = ["full", "thumb"];
 

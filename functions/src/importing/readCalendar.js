@@ -1,6 +1,6 @@
 import { MAX_IMPORT_ITEMS } from "../../../domain/content/imports.js";
 import { shiftDay, toInstant } from "../../../domain/townTime.js";
-import { Refusal } from "../shared/Refusal.js";
+import { Refusal } from "../common/Refusal.js";
 import { buildEventRows } from "./calendar/buildEventRows.js";
 import { parseCalendar } from "./calendar/parseCalendar.js";
 import { readEvents } from "./calendar/readEvents.js";

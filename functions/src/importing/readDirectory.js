@@ -1,6 +1,6 @@
 import { COLUMN_FIELDS } from "../../../domain/content/imports.js";
 import { guideEntrySchema } from "../../../domain/content/schemas.js";
-import { Refusal } from "../shared/Refusal.js";
+import { Refusal } from "../common/Refusal.js";
 import { decodeText } from "./decodeText.js";
 import { matchColumns } from "./directory/matchColumns.js";
 import { parseTable } from "./directory/parseTable.js";

@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 import { MAX_IMPORT_ITEMS } from "../../../domain/content/imports.js";
 import { TEXT_LIMITS } from "../../../domain/content/schemas.js";
 import { validateInput } from "../../../domain/validation.js";
-import { Refusal } from "../shared/Refusal.js";
+import { Refusal } from "../common/Refusal.js";
 
 const MAX_QUOTED_LENGTH = 80;
 

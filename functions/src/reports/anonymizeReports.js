@@ -1,8 +1,8 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { getImageId } from "../../../domain/images.js";
 import { deleteImageDocuments } from "../images/imageDocuments.js";
-import { firestore } from "../shared/admin.js";
-import { iteratePages } from "../shared/pagination.js";
+import { firestore } from "../common/admin.js";
+import { iteratePages } from "../common/pagination.js";
 
 const CONCURRENT_TRANSACTIONS = 10;
 

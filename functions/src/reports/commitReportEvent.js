@@ -5,8 +5,8 @@ import {
   parseSnapshot,
 } from "../../../domain/documents.js";
 import { buildInboxEntry } from "../alerts/inboxEntry.js";
-import { firestore } from "../shared/admin.js";
-import { Refusal } from "../shared/Refusal.js";
+import { firestore } from "../common/admin.js";
+import { Refusal } from "../common/Refusal.js";
 
 const PUBLIC_EVENT_TYPES = ["status", "reply", "category", "photoRemoval"];
 const NOTIFIED_EVENT_TYPES = ["status", "reply"];

@@ -14,8 +14,8 @@ import { buildReference } from "../../../domain/reports/reference.js";
 import { DAY_MS, getTownYear } from "../../../domain/townTime.js";
 import { encodePhoto } from "../images/encodePhoto.js";
 import { addImageDocuments } from "../images/imageDocuments.js";
-import { firestore } from "../shared/admin.js";
-import { Refusal } from "../shared/Refusal.js";
+import { firestore } from "../common/admin.js";
+import { Refusal } from "../common/Refusal.js";
 
 const COMMIT_TIMEOUT_MS = 45_000;
 const MAX_RETRY_DELAY_MS = 150;

@@ -7,7 +7,7 @@ import {
   parseSnapshot,
 } from "../../../domain/documents.js";
 import { MINUTE_MS } from "../../../domain/townTime.js";
-import { firestore } from "../shared/admin.js";
+import { firestore } from "../common/admin.js";
 import { requestForecast } from "./requestForecast.js";
 
 const LEASE_DURATION_MS = 8000;

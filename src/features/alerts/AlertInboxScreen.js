@@ -11,9 +11,11 @@ import { Page } from "../../../components/Page.js";
 import { Pill } from "../../../components/Pill.js";
 import { QueryList } from "../../../components/QueryList.js";
 import { Typography } from "../../../components/Typography.js";
+import { useServices } from "../../hooks/useServices.js";
 import { useLocale } from "../../i18n/useLocale.js";
 import { inboxRead, selectReadMarks } from "../../redux/readMarksSlice.js";
 import { AlertMessage } from "./AlertMessage.js";
+import { PermissionNotice } from "./PermissionNotice.js";
 import { useInbox } from "./useInbox.js";
 import { useOpenAlert } from "./useOpenAlert.js";
 
@@ -39,6 +41,7 @@ function InboxEntry({ alert, isNew }) {
 export function AlertInboxScreen({ navigation }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
+  const { pushService } = useServices();
   const isFocused = useIsFocused();
   const { query, alerts } = useInbox();
   // Opening the screen reads everything; the marks from before it opened say what is new.
@@ -65,6 +68,7 @@ export function AlertInboxScreen({ navigation }) {
       <QueryList
         query={query}
         items={alerts}
+        header={pushService && <PermissionNotice />}
         renderItem={(alert) => (
           <InboxEntry
             alert={alert}

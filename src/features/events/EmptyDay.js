@@ -8,10 +8,11 @@ import { useGetNextEventQuery } from "../../redux/eventsApi.js";
 
 export function EmptyDay({ day, filter, onSelectDay }) {
   const { t, formatInstant } = useLocale();
-  const nextEvent = useGetNextEventQuery({
+  const { currentData: nextEvents } = useGetNextEventQuery({
     ...filter,
     from: getDayInterval(day).to,
-  }).currentData?.[0];
+  });
+  const nextEvent = nextEvents?.[0];
   const isFiltered = filter.category || filter.associationsOnly;
 
   return (
@@ -23,7 +24,7 @@ export function EmptyDay({ day, filter, onSelectDay }) {
       message={
         nextEvent
           ? t("events.emptyDay.next", { title: nextEvent.title })
-          : t("events.empty.message")
+          : t(nextEvents ? "events.empty.message" : "events.emptyDay.chooseDay")
       }
     >
       {nextEvent && (

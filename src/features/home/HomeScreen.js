@@ -8,13 +8,14 @@ import { ScrollColumn } from "../../../components/ScrollColumn.js";
 import { SectionHeading } from "../../../components/SectionHeading.js";
 import { useRefresh } from "../../../components/useRefresh.js";
 import { town } from "../../../domain/town.js";
+import { useNow } from "../../hooks/useNow.js";
 import { useLocale } from "../../i18n/useLocale.js";
 import { usePruneStoredContentMutation } from "../../redux/contentApi.js";
-import { useGetUpcomingEventsQuery } from "../../redux/eventsApi.js";
 import { useGetNewsQuery } from "../../redux/newsApi.js";
 import { AlertBell } from "../alerts/AlertBell.js";
 import { EmergencyBanner } from "../alerts/EmergencyBanner.js";
 import { EventTeaser } from "../events/EventTeaser.js";
+import { useUpcomingEvents } from "../events/useUpcomingEvents.js";
 import { NewsTeaser } from "../news/NewsTeaser.js";
 import { useForecast } from "../weather/useForecast.js";
 import { WeatherCard } from "../weather/WeatherCard.js";
@@ -23,9 +24,10 @@ const SECTION_ITEM_COUNT = 3;
 
 export function HomeScreen({ navigation }) {
   const { t } = useLocale();
+  const now = useNow();
   const forecast = useForecast();
   const newsQuery = useGetNewsQuery({ pageSize: SECTION_ITEM_COUNT });
-  const eventsQuery = useGetUpcomingEventsQuery(SECTION_ITEM_COUNT);
+  const eventsQuery = useUpcomingEvents(SECTION_ITEM_COUNT, now);
   const [pruneStoredContent] = usePruneStoredContentMutation();
   const { refreshButton, refreshControl } = useRefresh(() =>
     Promise.all([
@@ -62,7 +64,7 @@ export function HomeScreen({ navigation }) {
       );
     }
     return events.map((event) => (
-      <EventTeaser key={event.id} event={event} listedFrom={forecast.now} />
+      <EventTeaser key={event.id} event={event} listedFrom={now} />
     ));
   }
 

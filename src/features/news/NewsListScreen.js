@@ -1,5 +1,6 @@
 import mdiNewspaperVariantOutline from "@iconify-icons/mdi/newspaper-variant-outline.js";
 import { useState } from "react";
+import { useSelector } from "react-redux";
 import { ChipFilter } from "../../../components/Chips.js";
 import { EmptyCard } from "../../../components/EmptyCard.js";
 import { Page } from "../../../components/Page.js";
@@ -7,6 +8,7 @@ import { QueryList } from "../../../components/QueryList.js";
 import { useRefresh } from "../../../components/useRefresh.js";
 import { town } from "../../../domain/town.js";
 import { useLocale } from "../../i18n/useLocale.js";
+import { selectIsOffline } from "../../redux/connectivitySlice.js";
 import { useGetNewsQuery } from "../../redux/newsApi.js";
 import { NewsTeaser } from "./NewsTeaser.js";
 
@@ -14,11 +16,17 @@ const PAGE_SIZE = 20;
 
 export function NewsListScreen() {
   const { t, listTownOptions } = useLocale();
-  const [{ category, after }, setPosition] = useState({ category: null });
+  const [{ category, after, hasSkippedSync }, setPosition] = useState({
+    category: null,
+  });
   const query = useGetNewsQuery({ category, after, pageSize: PAGE_SIZE });
   const { refreshButton, refreshControl } = useRefresh(() =>
     after ? setPosition({ category }) : query.refetch(),
   );
+
+  // Pages read offline can have gaps, so paging starts again on reconnect.
+  const isOffline = useSelector(selectIsOffline);
+  if (hasSkippedSync && !isOffline) setPosition({ category });
 
   // While the next page is selected, `data` still holds the pages before it.
   const { items = [], hasMore } =
@@ -26,10 +34,13 @@ export function NewsListScreen() {
   const emptyKey = category ? "news.noMatch" : "news.empty";
 
   function loadNextPage() {
-    // The cursor must come from a page that the server has confirmed, or items could be skipped.
     if (query.isFetching) return;
     const { id, publishedAt } = items.at(-1);
-    setPosition({ category, after: { id, publishedAt } });
+    setPosition({
+      category,
+      after: { id, publishedAt },
+      hasSkippedSync: isOffline,
+    });
   }
 
   return (

@@ -7,7 +7,7 @@ import { List } from "./List.js";
 import { buildMapsUrl } from "./mapsUrl.js";
 import { MapView } from "./MapView.js";
 import { notificationPermission } from "./notificationPermission.js";
-import { photoStore } from "./photoStore.js";
+import { deleteTemporaryFile, photoStore } from "./photoStore.js";
 
 export const browserPlatform = {
   List,
@@ -19,6 +19,7 @@ export const browserPlatform = {
   addToCalendar,
   buildMapsUrl,
   canEmbedPage,
+  deleteTemporaryFile,
   convertHeif,
   readPickedFile,
   shareFile,

@@ -16,3 +16,7 @@ export const photoStore = {
   remove: (photoId) => del(photoId, database),
   clear: () => clear(database),
 };
+
+export function deleteTemporaryFile(uri) {
+  URL.revokeObjectURL(uri);
+}

@@ -11,7 +11,7 @@ import { List } from "./List.js";
 import { buildMapsUrl } from "./mapsUrl.js";
 import { MapView } from "./MapView.js";
 import { notificationPermission } from "./notificationPermission.js";
-import { photoStore } from "./photoStore.js";
+import { deleteTemporaryFile, photoStore } from "./photoStore.js";
 
 /** The parts that differ between the phone and the browser; see docs/architecture.md. */
 export const phonePlatform = {
@@ -24,6 +24,7 @@ export const phonePlatform = {
   addToCalendar,
   buildMapsUrl,
   canEmbedPage,
+  deleteTemporaryFile,
   deleteSharedFiles,
   readPickedFile,
   shareFile,

@@ -39,3 +39,10 @@ export const photoStore = {
     if (directory.exists) directory.delete();
   },
 };
+
+/** Deletes a copy that the picker or the encoder left in the cache. Never touches the gallery's own file. */
+export function deleteTemporaryFile(uri) {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}

@@ -1,5 +1,5 @@
 // In these tests, the content of an image file is the JSON `{width, height}`.
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 
 export const SaveFormat = { JPEG: "jpeg" };
 
@@ -7,9 +7,14 @@ function createImage(size) {
   return {
     ...size,
     release: jest.fn(),
-    saveAsync: async ({ format, compress }) => ({
-      base64: btoa(JSON.stringify({ ...size, format, compress })),
-    }),
+    async saveAsync({ format, compress }) {
+      const file = new File(Paths.cache, "encoded.jpg");
+      file.create({ overwrite: true });
+      return {
+        uri: file.uri,
+        base64: btoa(JSON.stringify({ ...size, format, compress })),
+      };
+    },
   };
 }
 

@@ -12,7 +12,7 @@ import {
   getLastNotificationResponse,
   getPermissionsAsync,
 } from "expo-notifications";
-import { Dimensions, Linking, View } from "react-native";
+import { Dimensions, Linking, Platform, View } from "react-native";
 
 export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
@@ -30,6 +30,9 @@ export function applyNativeDefaults() {
   View.prototype.measureLayout.mockImplementation((_ancestor, onSuccess) =>
     onSuccess(0, 0, WINDOW.width, MEASURED_VIEW_HEIGHT),
   );
+  jest
+    .spyOn(Platform, "Version", "get")
+    .mockReturnValue(Platform.OS === "android" ? 35 : "18.0");
   Linking.openURL.mockResolvedValue();
   useFonts.mockReturnValue([true, null]);
 

@@ -1,6 +1,6 @@
 import ICAL from "ical.js";
 import { MAX_IMPORT_ITEMS } from "../../../../domain/content/imports.js";
-import { Refusal } from "../../shared/Refusal.js";
+import { Refusal } from "../../common/Refusal.js";
 import { buildLimitRefusal, groupByKey } from "../rows.js";
 
 // Attachments and vendor extensions can be huge or malformed, and are not imported.

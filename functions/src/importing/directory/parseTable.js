@@ -1,7 +1,7 @@
 import { CsvError, parse } from "csv-parse/sync";
 import { MAX_IMPORT_ITEMS } from "../../../../domain/content/imports.js";
 import { canonicalizeText } from "../../../../domain/text.js";
-import { Refusal } from "../../shared/Refusal.js";
+import { Refusal } from "../../common/Refusal.js";
 import { buildLimitRefusal } from "../rows.js";
 import { countKnownHeadings } from "./matchColumns.js";
 

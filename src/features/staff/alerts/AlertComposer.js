@@ -1,4 +1,5 @@
 import mdiEyeOutline from "@iconify-icons/mdi/eye-outline.js";
+import { randomUUID } from "expo-crypto";
 import { FormikProvider } from "formik";
 import { useState } from "react";
 import { Card } from "../../../../components/Card.js";
@@ -14,7 +15,6 @@ import {
 } from "../../../../domain/alerts.js";
 import { town } from "../../../../domain/town.js";
 import { findFieldErrors } from "../../../../domain/validation.js";
-import { useIdempotentMutation } from "../../../hooks/useIdempotentMutation.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import { useSendAlertMutation } from "../../../redux/alertSendingApi.js";
 import { usePersistentForm } from "../shell/usePersistentForm.js";
@@ -29,23 +29,34 @@ export function AlertComposer() {
   const showToast = useToast();
   const { clearSelection } = useSelection();
   const [sendAlert, sendState] = useSendAlertMutation();
-  const sendOnce = useIdempotentMutation(sendAlert);
   const [previewedAlert, setPreviewedAlert] = useState(null);
+
+  // The id is stored with the form, so the same text confirmed again after a restart is the same alert.
+  async function openPreview(
+    { link, lastPreview, ...text },
+    { setFieldValue },
+  ) {
+    const payload = buildPushPayload({
+      ...link,
+      ...alertTextSchema.cast(text),
+    });
+    const payloadKey = JSON.stringify(payload);
+    const id =
+      lastPreview?.payloadKey === payloadKey ? lastPreview.id : randomUUID();
+    setFieldValue("lastPreview", { id, payloadKey });
+    sendState.reset();
+    setPreviewedAlert({ ...payload, id });
+  }
 
   const { form, resetValues } = usePersistentForm({
     formKey: "alert",
     savedValues: EMPTY_VALUES,
     validate: (values) => findFieldErrors(alertTextSchema, values),
-    onSubmit: async ({ link, ...text }) => {
-      sendState.reset();
-      setPreviewedAlert(
-        buildPushPayload({ ...link, ...alertTextSchema.cast(text) }),
-      );
-    },
+    onSubmit: openPreview,
   });
 
   async function confirmSending() {
-    const { data } = await sendOnce(previewedAlert);
+    const { data } = await sendAlert(previewedAlert);
     if (!data) return;
     setPreviewedAlert(null);
     resetValues();

@@ -1,5 +1,6 @@
 import mdiEyeOutline from "@iconify-icons/mdi/eye-outline.js";
 import { FormikProvider } from "formik";
+import { useEffect } from "react";
 import { useSelector } from "react-redux";
 import { Button } from "../../../../components/Button.js";
 import { Card } from "../../../../components/Card.js";
@@ -8,6 +9,7 @@ import { Inline } from "../../../../components/Layout.js";
 import { ErrorNotice, Notice } from "../../../../components/Notice.js";
 import { Pill } from "../../../../components/Pill.js";
 import { ScrollColumn } from "../../../../components/ScrollColumn.js";
+import { removeImages } from "../../../../domain/images.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import { selectStaffMember } from "../../../redux/staffSessionSlice.js";
 import { createThemedStyles, spacing } from "../../../theme/index.js";
@@ -58,6 +60,12 @@ export function ContentForm({ contentType, item, isDeleted }) {
   const storedItem = isDeleted ? null : item;
   const status = storedItem?.status ?? "draft";
   const isOwner = !storedItem || storedItem.ownerId === member.id;
+
+  // Deleting an item deletes its images, so the recreated one cannot refer to them.
+  const { setValues } = editor.form;
+  useEffect(() => {
+    if (isDeleted) setValues((values) => removeImages(values, item.imageIds));
+  }, [isDeleted, item, setValues]);
 
   return (
     <FormikProvider value={editor.form}>

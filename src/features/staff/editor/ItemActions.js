@@ -5,78 +5,21 @@ import mdiContentCopy from "@iconify-icons/mdi/content-copy.js";
 import mdiEyeOffOutline from "@iconify-icons/mdi/eye-off-outline.js";
 import mdiTrashCanOutline from "@iconify-icons/mdi/trash-can-outline.js";
 import { useState } from "react";
-import { ConfirmDialog } from "../../../../components/Dialogs.js";
 import { MenuGroup, MenuItem } from "../../../../components/Menu.js";
+import { ErrorNotice } from "../../../../components/Notice.js";
 import { useToast } from "../../../../components/Toast.js";
-import {
-  CONTENT_TYPES,
-  getContentTitle,
-} from "../../../../domain/content/types.js";
+import { CONTENT_TYPES } from "../../../../domain/content/types.js";
 import { useLocale } from "../../../i18n/useLocale.js";
-import {
-  useDeleteContentMutation,
-  usePublishBatchMutation,
-} from "../../../redux/editorApi.js";
-import { useSelection } from "../shell/useSelection.js";
-
-function DeleteDialog({ contentType, item, editor, onClose }) {
-  const { t } = useLocale();
-  const showToast = useToast();
-  const { clearSelection } = useSelection();
-  const [deleteContent, { isLoading, error }] = useDeleteContentMutation();
-
-  async function deleteItem() {
-    if ((await deleteContent({ contentType, id: item.id })).error) return;
-    editor.resetValues();
-    onClose();
-    clearSelection();
-    showToast(t("editor.deleted"));
-  }
-
-  return (
-    <ConfirmDialog
-      isDestructive
-      title={t("editor.deleteTitle", {
-        title: getContentTitle(contentType, item),
-      })}
-      message={t("common.irreversible")}
-      confirmLabel={t("common.delete")}
-      isLoading={isLoading}
-      error={error}
-      onConfirm={deleteItem}
-      onClose={onClose}
-    />
-  );
-}
-
-function PublishBatchDialog({ contentType, item, onClose }) {
-  const { t } = useLocale();
-  const showToast = useToast();
-  const [publishBatch, { isLoading, error }] = usePublishBatchMutation();
-
-  async function publishDrafts() {
-    const { data } = await publishBatch({ contentType, batchId: item.batchId });
-    if (!data) return;
-    onClose();
-    showToast(t("editor.batch.published", { count: data.publishedCount }));
-  }
-
-  return (
-    <ConfirmDialog
-      title={t("editor.actions.publishBatch")}
-      message={t("editor.batch.message")}
-      confirmLabel={t("editor.actions.publish")}
-      isLoading={isLoading}
-      error={error}
-      onConfirm={publishDrafts}
-      onClose={onClose}
-    />
-  );
-}
+import { useSetContentStatusMutation } from "../../../redux/editorApi.js";
+import { DeleteDialog } from "./DeleteDialog.js";
+import { PublishBatchDialog } from "./PublishBatchDialog.js";
 
 /** What can be done with a stored item besides saving it. `editor` is the result of useContentForm. */
 export function ItemActions({ contentType, item, isOwner, editor }) {
   const { t } = useLocale();
+  const showToast = useToast();
+  const [setContentStatus, { isLoading, error }] =
+    useSetContentStatusMutation();
   const [openDialog, setOpenDialog] = useState(null);
   const { status } = item;
   const dialogProps = {
@@ -85,6 +28,16 @@ export function ItemActions({ contentType, item, isOwner, editor }) {
     editor,
     onClose: () => setOpenDialog(null),
   };
+
+  // Unsaved edits stay unsaved: cancelling an event must not publish a half-typed text.
+  async function changeStatus(newStatus) {
+    const result = await setContentStatus({
+      contentType,
+      id: item.id,
+      status: newStatus,
+    });
+    if (!result.error) showToast(t(`editor.statusChanged.${newStatus}`));
+  }
 
   const ownerActions = [
     status === "draft" &&
@@ -97,17 +50,17 @@ export function ItemActions({ contentType, item, isOwner, editor }) {
       CONTENT_TYPES[contentType].isCancellable && {
         key: "cancel",
         icon: mdiCalendarRemoveOutline,
-        onPress: () => editor.saveAs("cancelled"),
+        onPress: () => changeStatus("cancelled"),
       },
     status === "cancelled" && {
       key: "reinstate",
       icon: mdiCalendarCheckOutline,
-      onPress: () => editor.saveAs("published"),
+      onPress: () => changeStatus("published"),
     },
     status !== "draft" && {
       key: "unpublish",
       icon: mdiEyeOffOutline,
-      onPress: () => editor.saveAs("draft"),
+      onPress: () => changeStatus("draft"),
     },
     {
       key: "delete",
@@ -130,10 +83,11 @@ export function ItemActions({ contentType, item, isOwner, editor }) {
             {...itemProps}
             title={t(`editor.actions.${key}`)}
             trailing={false}
-            disabled={editor.isBusy}
+            disabled={editor.isBusy || isLoading}
           />
         ))}
       </MenuGroup>
+      <ErrorNotice error={error} />
       {openDialog === "delete" && <DeleteDialog {...dialogProps} />}
       {openDialog === "publishBatch" && <PublishBatchDialog {...dialogProps} />}
     </>

@@ -20,6 +20,7 @@ import { CoordinatesField } from "./fields/CoordinatesField.js";
 import { MarkdownField } from "./fields/MarkdownField.js";
 import { PictureField } from "./fields/PictureField.js";
 import { ScheduleFields } from "./fields/ScheduleFields.js";
+import { canRepeatEvent } from "./formValues.js";
 
 const OPTIONAL = { isOptional: true };
 
@@ -65,7 +66,9 @@ export const CONTENT_FORMS = {
         ],
         [MarkdownField, "description", OPTIONAL],
       ],
-      schedule: [[ScheduleFields, "startDay", { canRepeat: !item?.batchId }]],
+      schedule: [
+        [ScheduleFields, "startDay", { canRepeat: canRepeatEvent(item) }],
+      ],
       details: [
         [InputField, "place", OPTIONAL],
         [CoordinatesField, "coordinates"],

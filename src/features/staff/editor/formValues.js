@@ -130,6 +130,10 @@ function collectFields(contentType, values, context) {
   };
 }
 
+export function canRepeatEvent(event) {
+  return !event?.batchId && event?.status !== "cancelled";
+}
+
 /** `item` is null for a new item. */
 export function buildFormValues(contentType, item) {
   const defaults = CONTENT_TYPES[contentType].schema.getDefault();
@@ -174,6 +178,9 @@ export function parseFormValues(contentType, values, context) {
   );
   return {
     fields,
-    repeats: values.frequency ? repeatEvent(fields, values).slice(1) : [],
+    repeats:
+      values.frequency && canRepeatEvent(context.item)
+        ? repeatEvent(fields, values).slice(1)
+        : [],
   };
 }

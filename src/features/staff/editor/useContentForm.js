@@ -22,12 +22,7 @@ export function useContentForm(contentType, item) {
   const { replaceSelection } = useSelection();
   const [saveContent, { error }] = useSaveContentMutation();
   const [previewItem, setPreviewItem] = useState(null);
-  // Fixed for the life of the form, so that saving again after a timeout creates nothing twice.
-  const [newIds] = useState(() => ({
-    item: randomUUID(),
-    copy: randomUUID(),
-    batch: randomUUID(),
-  }));
+  const [copyId] = useState(() => randomUUID());
   const pendingAction = useRef(null);
 
   const { form, hasEdits, resetValues } = usePersistentForm({
@@ -47,18 +42,23 @@ export function useContentForm(contentType, item) {
 
   function saveAs(status) {
     submitWith(async (values) => {
-      const id = item?.id ?? newIds.item;
       const { fields, repeats } = parseFormValues(contentType, values, {
         item,
         status,
       });
+      // Stored with the edits, so that saving again after a lost answer creates nothing twice.
+      const creationId = values.creationId ?? randomUUID();
+      if (!item || repeats.length > 0)
+        form.setFieldValue("creationId", creationId);
+
+      const id = item?.id ?? creationId;
       const result = await saveContent({
         contentType,
         id,
         status,
         fields,
         repeats,
-        batchId: newIds.batch,
+        batchId: creationId,
       });
       if (result.error) return;
 
@@ -82,13 +82,13 @@ export function useContentForm(contentType, item) {
       });
       const result = await saveContent({
         contentType,
-        id: newIds.copy,
+        id: copyId,
         status: "draft",
         fields,
       });
       if (result.error) return;
       showToast(t("editor.saved.copy"));
-      replaceSelection(newIds.copy);
+      replaceSelection(copyId);
     });
   }
 
@@ -97,7 +97,7 @@ export function useContentForm(contentType, item) {
       setPreviewItem({
         ...parseFormValues(contentType, values, { item, status: "published" })
           .fields,
-        id: newIds.item,
+        id: item?.id ?? NEW_ITEM_ID,
         status: item?.status,
       }),
     );

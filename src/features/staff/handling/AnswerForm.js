@@ -1,8 +1,7 @@
-import { useFormikContext } from "formik";
+import { FormikProvider, useFormikContext } from "formik";
 import { Card } from "../../../../components/Card.js";
 import { ChipGroup } from "../../../../components/Chips.js";
 import { FieldFrame } from "../../../../components/forms/FieldFrame.js";
-import { Form } from "../../../../components/forms/Form.js";
 import { InputField } from "../../../../components/forms/InputField.js";
 import { SubmitButton } from "../../../../components/forms/SubmitButton.js";
 import { ErrorNotice } from "../../../../components/Notice.js";
@@ -12,12 +11,15 @@ import {
   REPLY_LENGTH,
 } from "../../../../domain/reports/schemas.js";
 import { listNextStatuses } from "../../../../domain/reports/status.js";
+import { findFieldErrors } from "../../../../domain/validation.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import { useChangeReportStatusMutation } from "../../../redux/handlerApi.js";
+import { usePersistentForm } from "../shell/usePersistentForm.js";
 import { ReplyTemplatesButton } from "./ReplyTemplatesButton.js";
 import { useReportUpdate } from "./useReportUpdate.js";
 
 const NO_MOVE = { fromStatus: null, toStatus: null };
+const EMPTY_ANSWER = { ...NO_MOVE, publicReply: "" };
 
 // A move keeps the status that the handler saw when choosing it, so that the
 // server refuses it if a colleague has acted since.
@@ -77,16 +79,19 @@ export function AnswerForm({ report }) {
       ? await sendMove(answer, helpers)
       : await sendUpdate({ type: "reply", publicReply: answer.publicReply });
     if (!isSaved) return;
-    helpers.resetForm();
+    helpers.resetValues();
     showToast(t("handling.saved"));
   }
 
+  const { form } = usePersistentForm({
+    formKey: `reports/${report.id}/answer`,
+    savedValues: EMPTY_ANSWER,
+    validate: (answer) => findFieldErrors(answerSchema, answer),
+    onSubmit: handleSubmit,
+  });
+
   return (
-    <Form
-      schema={answerSchema}
-      initialValues={{ ...NO_MOVE, publicReply: "" }}
-      onSubmit={handleSubmit}
-    >
+    <FormikProvider value={form}>
       <Card title={t("handling.answer")}>
         <MoveField status={report.status} />
         <InputField
@@ -100,6 +105,6 @@ export function AnswerForm({ report }) {
         <ErrorNotice error={moveState.error ?? replyState.error} />
         <SubmitButton label={t("common.save")} />
       </Card>
-    </Form>
+    </FormikProvider>
   );
 }

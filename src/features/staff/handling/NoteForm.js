@@ -1,5 +1,5 @@
+import { FormikProvider } from "formik";
 import { Card } from "../../../../components/Card.js";
-import { Form } from "../../../../components/forms/Form.js";
 import { InputField } from "../../../../components/forms/InputField.js";
 import { SubmitButton } from "../../../../components/forms/SubmitButton.js";
 import { ErrorNotice } from "../../../../components/Notice.js";
@@ -7,26 +7,30 @@ import {
   REPLY_LENGTH,
   reportUpdateSchema,
 } from "../../../../domain/reports/schemas.js";
+import { findFieldErrors } from "../../../../domain/validation.js";
 import { useLocale } from "../../../i18n/useLocale.js";
+import { usePersistentForm } from "../shell/usePersistentForm.js";
 import { useReportUpdate } from "./useReportUpdate.js";
 
 const noteSchema = reportUpdateSchema.pick(["type", "note"]);
+const EMPTY_NOTE = { type: "note", note: "" };
 
 export function NoteForm({ reportId }) {
   const { t } = useLocale();
   const [sendUpdate, { error }] = useReportUpdate(reportId);
 
-  async function addNote(update, { resetForm }) {
-    if (await sendUpdate(update)) resetForm();
-  }
+  const { form } = usePersistentForm({
+    formKey: `reports/${reportId}/note`,
+    savedValues: EMPTY_NOTE,
+    validateOnBlur: false,
+    validate: (update) => findFieldErrors(noteSchema, update),
+    async onSubmit(update, { resetValues }) {
+      if (await sendUpdate(update)) resetValues();
+    },
+  });
 
   return (
-    <Form
-      schema={noteSchema}
-      initialValues={{ type: "note", note: "" }}
-      validateOnBlur={false}
-      onSubmit={addNote}
-    >
+    <FormikProvider value={form}>
       <Card>
         <InputField
           name="note"
@@ -38,6 +42,6 @@ export function NoteForm({ reportId }) {
         <ErrorNotice error={error} />
         <SubmitButton variant="tonal" label={t("handling.addNote")} />
       </Card>
-    </Form>
+    </FormikProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { FormikProvider } from "formik";
 import { useState } from "react";
+import { Button } from "../../../../components/Button.js";
 import { ChipGroup } from "../../../../components/Chips.js";
 import { SubmitButton } from "../../../../components/forms/SubmitButton.js";
 import { ErrorNotice } from "../../../../components/Notice.js";
@@ -22,7 +23,7 @@ const ROW_GROUPS = {
 /** `importer` is the result of useImport. */
 export function ImportPreview({
   contentType,
-  importer: { form, file, pickFile, plan, isPreviewing, error },
+  importer: { form, file, pickFile, plan, isPreviewing, error, retryPreview },
 }) {
   const { t } = useLocale();
   const [group, setGroup] = useState("all");
@@ -49,7 +50,15 @@ export function ImportPreview({
           onChange={(columns) => form.setFieldValue("columns", columns)}
         />
       )}
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error}>
+        {retryPreview && (
+          <Button
+            variant="surface"
+            label={t("common.retry")}
+            onPress={retryPreview}
+          />
+        )}
+      </ErrorNotice>
       {isPreviewing && <Spinner />}
       {plan && (
         <>

@@ -9,7 +9,7 @@ import { usePlatform } from "../../../hooks/useServices.js";
 import { useImportContentMutation } from "../../../redux/editorApi.js";
 import { IMPORT_KINDS } from "./importKinds.js";
 
-/** The state of one import. The preview follows the file and the options; only what was previewed can be confirmed. */
+/** The state of one import. The preview follows the file and the options. */
 export function useImport(contentType) {
   const { functionName, optionsSchema, buildDefaults } =
     IMPORT_KINDS[contentType];
@@ -21,12 +21,24 @@ export function useImport(contentType) {
   const [batchId] = useState(randomUUID);
   const [initialValues] = useState(buildDefaults);
 
+  function refreshPreview() {
+    requestPreview(preview.originalArgs);
+  }
+
   const form = useFormik({
     initialValues,
     initialTouched: { firstDay: true, lastDay: true },
     validate: (options) => findFieldErrors(optionsSchema, options),
-    onSubmit: (options) =>
-      requestImport({ ...options, functionName, file: file.base64, batchId }),
+    async onSubmit(options) {
+      const { error } = await requestImport({
+        ...options,
+        functionName,
+        file: file.base64,
+        batchId,
+      });
+      // Part of the plan may have been written, so the preview is out of date.
+      if (error) refreshPreview();
+    },
   });
 
   const options = useDebounce(form.values, 400);
@@ -60,6 +72,8 @@ export function useImport(contentType) {
       Boolean(file) &&
       form.isValid &&
       (options !== form.values || preview.isLoading),
+    retryPreview:
+      preview.error && preview.error.code !== "refused" && refreshPreview,
     outcome: outcome.data,
     error: fileError ?? preview.error ?? outcome.error,
   };

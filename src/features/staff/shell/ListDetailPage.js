@@ -7,7 +7,6 @@ import { useSelection } from "./useSelection.js";
 /** Shows `list` or `detail` on a phone. At a desk it shows both, with `placeholder` until there is a detail. */
 export function ListDetailPage({
   title,
-  actions,
   list,
   detailTitle,
   detail,
@@ -18,7 +17,7 @@ export function ListDetailPage({
   const { clearSelection } = useSelection();
   const hasList = isDesk || !detail;
   const pageProps = hasList
-    ? { title, actions }
+    ? { title }
     : { title: detailTitle, onBack: clearSelection };
 
   // One tree for both layouts, so that resizing the window keeps what is typed.

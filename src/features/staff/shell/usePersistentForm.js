@@ -20,7 +20,7 @@ function findEdits(values, savedValues) {
   );
 }
 
-/** Returns the keys of the forms in which the signed-in editor has unsaved edits. */
+/** Returns the keys of the forms in which the staff member has unsaved edits. */
 export function useUnsavedFormKeys() {
   const staffId = useStaffId();
   return useSelector(
@@ -30,11 +30,16 @@ export function useUnsavedFormKeys() {
 }
 
 /**
- * Creates a Formik form whose values are `savedValues` with the editor's unsaved
+ * Creates a Formik form whose values are `savedValues` with the staff member's unsaved
  * edits on top. The edits are stored under `formKey`, so they outlive the screen,
  * and are applied again when `savedValues` (which must be memoised) changes.
  */
-export function usePersistentForm({ formKey, savedValues, ...formikConfig }) {
+export function usePersistentForm({
+  formKey,
+  savedValues,
+  onSubmit,
+  ...formikConfig
+}) {
   const store = useStore();
   const staffId = useStaffId();
 
@@ -45,29 +50,34 @@ export function usePersistentForm({ formKey, savedValues, ...formikConfig }) {
     }),
     [savedValues, store, staffId, formKey],
   );
-  const form = useFormik({
-    ...formikConfig,
-    initialValues,
-    enableReinitialize: true,
-  });
 
   function storeEdits(values) {
     store.dispatch(
       editsChanged({ staffId, formKey, edits: findEdits(values, savedValues) }),
     );
   }
+
+  // The store is cleared directly, because the screen may close before a submit ends.
+  function resetForm(formik, values = savedValues) {
+    storeEdits(savedValues);
+    formik.resetForm({ values });
+  }
+
+  const form = useFormik({
+    ...formikConfig,
+    initialValues,
+    enableReinitialize: true,
+    onSubmit: (values, helpers) =>
+      onSubmit(values, { ...helpers, resetValues: () => resetForm(helpers) }),
+  });
+
   const handleValuesChange = useEffectEvent(storeEdits);
   useEffect(() => handleValuesChange(form.values), [form.values]);
   useEffect(() => handleValuesChange(initialValues), [initialValues]);
 
-  function resetValues(values = savedValues) {
-    storeEdits(savedValues);
-    form.resetForm({ values });
-  }
-
   return {
     form,
     hasEdits: useUnsavedFormKeys().includes(formKey),
-    resetValues,
+    resetValues: (values) => resetForm(form, values),
   };
 }
