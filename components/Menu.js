@@ -1,6 +1,6 @@
 import mdiChevronRight from "@iconify-icons/mdi/chevron-right.js";
 import { Children, Fragment } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { spacing } from "../src/theme/index.js";
 import { Card } from "./Card.js";
@@ -9,6 +9,8 @@ import { IconTile } from "./IconTile.js";
 import { Stack } from "./Layout.js";
 import { Touchable } from "./Touchable.js";
 import { Typography } from "./Typography.js";
+
+const LARGE_FONT_SCALE = 1.6;
 
 /** One card whose children are separated by dividers. */
 export function MenuGroup({ children, ...cardProps }) {
@@ -35,10 +37,12 @@ export function MenuItem({
   children,
   ...containerProps
 }) {
+  // Very large text needs the decorative tile's width, or its words break.
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container {...containerProps} style={styles.item}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? !hasLargeText && <IconTile icon={icon} tone={tone} /> : leading}
       <Stack fill style={styles.text}>
         <Typography variant="strong">{title}</Typography>
         {subtitle ? (

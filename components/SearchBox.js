@@ -1,5 +1,6 @@
 import mdiClose from "@iconify-icons/mdi/close.js";
 import mdiMagnify from "@iconify-icons/mdi/magnify.js";
+import { startTransition, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useLocale } from "../src/i18n/useLocale.js";
 import { radii, sizes, spacing, useColors } from "../src/theme/index.js";
@@ -12,10 +13,18 @@ const INPUT_SHAPE = {
   borderRadius: radii.button,
 };
 
-export function SearchBox({ label, value, onChange }) {
+/** Holds its own text and reports it in a transition, so that drawing the results never delays typing. */
+export function SearchBox({ label, onChange }) {
   const { t } = useLocale();
   const colors = useColors();
   const inputStyle = useInputStyle();
+  const [value, setValue] = useState("");
+
+  function changeText(text) {
+    setValue(text);
+    startTransition(() => onChange(text));
+  }
+
   return (
     <View style={styles.container}>
       <TextInput
@@ -24,7 +33,7 @@ export function SearchBox({ label, value, onChange }) {
         placeholder={label}
         placeholderTextColor={colors.muted}
         value={value}
-        onChangeText={onChange}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -38,7 +47,7 @@ export function SearchBox({ label, value, onChange }) {
           icon={mdiClose}
           color="muted"
           label={t("common.clearSearch")}
-          onPress={() => onChange("")}
+          onPress={() => changeText("")}
           style={styles.clearButton}
         />
       )}

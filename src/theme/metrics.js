@@ -6,7 +6,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   iconTile: 42,
-  tabBar: 60,
+  tabBar: 64,
   readableColumn: 720,
   deskBreakpoint: 900,
 };

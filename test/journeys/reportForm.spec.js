@@ -141,6 +141,7 @@ test("a tap on the bundled map moves the pin", async ({ resident }) => {
     "naturalWidth",
     256,
   );
+  await expect(map.locator(".leaflet-marker-icon path")).toBeVisible();
   await map.click({ position: { x: 60, y: 100 } });
   await resident.press("Confirm this location");
   await resident.press("Send the report");

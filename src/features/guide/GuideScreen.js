@@ -64,7 +64,7 @@ export function GuideScreen({ navigation }) {
           <>
             <SearchBox
               label={t("guide.search")}
-              value={searchText}
+
               onChange={setSearchText}
             />
             <ChipFilter

@@ -3,6 +3,7 @@ import mdiMapMarker from "@iconify-icons/mdi/map-marker.js";
 import { Asset } from "expo-asset";
 import { divIcon, latLngBounds, map, marker, TileLayer, Util } from "leaflet";
 import { tileSet } from "../../../components/maps/tileSet.js";
+import { getIconPath } from "../../theme/iconPath.js";
 
 const PIN_SIZE_PX = 44;
 const OVERZOOM_LEVELS = 1;
@@ -59,7 +60,7 @@ export function createPin(
     iconSize: [PIN_SIZE_PX, PIN_SIZE_PX],
     // The tip of the glyph is at y = 22 of 24.
     iconAnchor: [PIN_SIZE_PX / 2, (PIN_SIZE_PX * 22) / 24],
-    html: `<svg aria-hidden="true" viewBox="0 0 24 24"><path d="${mdiMapMarker}" fill="${colors[color]}" stroke="${colors.mapPinOutline}"/></svg>`,
+    html: `<svg aria-hidden="true" viewBox="0 0 24 24"><path d="${getIconPath(mdiMapMarker)}" fill="${colors[color]}" stroke="${colors.mapPinOutline}"/></svg>`,
   });
   return marker([lat, lon], {
     icon,

@@ -51,7 +51,7 @@ function PublishedContentList({ onSelect }) {
         <>
           <SearchBox
             label={t("editor.search")}
-            value={searchText}
+
             onChange={setSearchText}
           />
           <ChipGroup

@@ -96,7 +96,7 @@ export function ContentList({ contentType }) {
       </Inline>
       <SearchBox
         label={t("editor.search")}
-        value={searchText}
+
         onChange={setSearchText}
       />
       <ChipFilter

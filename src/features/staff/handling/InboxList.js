@@ -87,7 +87,7 @@ export function InboxList() {
         <>
           <SearchBox
             label={t("handling.search")}
-            value={searchText}
+
             onChange={setSearchText}
           />
           {!isSearching && (
