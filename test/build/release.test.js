@@ -1,4 +1,5 @@
 // Every test here reads one production build, made after replacing town/ with the second town.
+import { chromium } from "@playwright/test";
 import { expect } from "expect";
 import { readFileSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
@@ -7,8 +8,10 @@ import sharp from "sharp";
 import { TOWN_DIRECTORY } from "../../config/paths.js";
 import { readTown } from "../../config/readTown.js";
 import { STAFF_LOGINS } from "../../dev/logins.js";
+import frenchAlerts from "../../src/i18n/fr/alerts.json" with { type: "json" };
 import { RELEASE_SETTINGS } from "../config/releaseSettings.js";
 import { SECOND_TOWN, writeSecondTown } from "../config/secondTown.js";
+import { getChromiumOptions, serveWebExport } from "../support/devBuild.js";
 import { findCopies, findOccurrences, readFiles } from "./files.js";
 import { discoverDeployedFunctions } from "./functionsDeploy.js";
 import { readAndroidApplication, resolveIosPath } from "./nativeProjects.js";
@@ -129,6 +132,19 @@ test("the web page is in French and names the second town", () => {
   const html = readFileSync(project.resolvePath("dist/web/index.html"), "utf8");
   expect(html).toContain('<html lang="fr">');
   expect(html).toContain(`${SECOND_TOWN.name}</title>`);
+});
+
+test("the web build starts without a push service", async (context) => {
+  const server = await serveWebExport(project.resolvePath("dist/web"));
+  const browser = await chromium.launch(getChromiumOptions());
+  context.after(() => Promise.all([server.close(), browser.close()]));
+  const page = await browser.newPage();
+
+  await page.goto(`${server.url}/alerts/settings`);
+  await page
+    .getByText(frenchAlerts.alerts.settings.withoutPush)
+    .waitFor({ timeout: 90_000 });
+  expect(await page.title()).toContain(SECOND_TOWN.name);
 });
 
 test("the iOS icon has the second town's colour", async () => {

@@ -31,12 +31,21 @@ export function exportDevBuild(programOptions) {
   });
 }
 
-/** Serves dev/dist and returns the function that stops. Cached files stand in for an installed app offline. */
+/** Serves the web export in `directory`. Cached files stand in for an installed app offline. */
+export async function serveWebExport(directory, port = 0) {
+  const server = http.createServer(
+    sirv(directory, { single: true, maxAge: 3600 }),
+  );
+  await once(server.listen(port, LOOPBACK_HOST), "listening");
+  return {
+    url: `http://${LOOPBACK_HOST}:${server.address().port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}
+
+/** Serves dev/dist at APP_URL, and returns the function that stops it. */
 export async function serveDevBuild() {
   await checkPortsAreFree([APP_PORT]);
-  const server = http.createServer(
-    sirv(path.join(DEV_DIRECTORY, "dist"), { single: true, maxAge: 3600 }),
-  );
-  await once(server.listen(APP_PORT, LOOPBACK_HOST), "listening");
-  return () => server.close().closeAllConnections();
+  return (await serveWebExport(path.join(DEV_DIRECTORY, "dist"), APP_PORT))
+    .close;
 }

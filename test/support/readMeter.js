@@ -2,8 +2,7 @@
 // one per document received, at least one per query, one per aggregation, and
 // one per call to `image` or `getWeather` that the browser's cache did not answer.
 import { setTimeout as sleep } from "node:timers/promises";
-
-const QUIET_PERIOD_MS = 1000;
+import { APP_URL } from "./devBuild.js";
 
 function recordListenStreams() {
   window.listenStreams = {};
@@ -49,7 +48,8 @@ export async function attachReadMeter({ context, page }) {
 
   let billedResponses = [];
   session.on("Network.responseReceived", ({ type, response }) => {
-    if (type === "Document") billedResponses = [];
+    if (type === "Document" && response.url.startsWith(APP_URL))
+      billedResponses = [];
     const isBilled = /\/image\?|\/getWeather|:runAggregationQuery/.test(
       response.url,
     );
@@ -74,11 +74,11 @@ export async function attachReadMeter({ context, page }) {
     };
   }
 
-  return async function measure() {
+  return async function measure(quietPeriodMs = 1000) {
     let previous;
     let usage = await sampleUsage();
     do {
-      await sleep(QUIET_PERIOD_MS);
+      await sleep(quietPeriodMs);
       [previous, usage] = [usage, await sampleUsage()];
     } while (usage.readCount !== previous.readCount);
     return usage;
