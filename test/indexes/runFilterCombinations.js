@@ -34,9 +34,14 @@ export async function runFilterCombinations() {
   await connection.staff.auth.currentUser.getIdToken(true);
 
   function readOnce(subscribe, argument) {
-    return new Promise((onData, onError) =>
-      subscribe(connection, { ...argument, maxCount: 1 }, { onData, onError }),
-    );
+    let unsubscribe;
+    return new Promise((onData, onError) => {
+      unsubscribe = subscribe(
+        connection,
+        { ...argument, maxCount: 1 },
+        { onData, onError },
+      );
+    }).finally(() => unsubscribe());
   }
 
   try {

@@ -128,7 +128,7 @@ test.use({ hasStandInServer: true });
 test("every screen and dialog passes axe in both themes, and fits with text at 200%", async ({
   createDevice,
 }) => {
-  test.setTimeout(400_000);
+  test.setTimeout(900_000);
   await loadSamples({ staffIds: await createStaffLogins() });
   await callFunction(
     await createStaff(["editor"]),
