@@ -105,6 +105,54 @@ test("a cancelled override removes its occurrence and is reported", () => {
   expect(listStarts(rows)).toEqual([FIRST, THIRD, "cancelled"]);
 });
 
+const FOLLOWING_DATES_ID = "RECURRENCE-ID;RANGE=THISANDFUTURE:20270327T190000Z";
+
+test("RANGE=THISANDFUTURE moves the following dates, across a clock change", () => {
+  const rows = readEventRows(
+    buildConcert(START, WEEKLY),
+    buildConcert(FOLLOWING_DATES_ID, "DTSTART:20270326T180000"),
+  );
+  expect(listStarts(rows)).toEqual([
+    FIRST,
+    "2027-03-26 18:00",
+    "2027-04-02 18:00",
+  ]);
+});
+
+test("RANGE=THISANDFUTURE keeps the import key of each moved date", () => {
+  const listKeys = (rows) => rows.map(({ importKey }) => importKey);
+  const rows = readEventRows(
+    buildConcert(START, WEEKLY),
+    buildConcert(FOLLOWING_DATES_ID, "DTSTART:20270326T180000"),
+  );
+  expect(listKeys(rows)).toEqual(listKeys(readConcertRows(START, WEEKLY)));
+});
+
+test("RANGE=THISANDFUTURE cancels the following dates", () => {
+  const rows = readEventRows(
+    buildConcert(START, WEEKLY),
+    buildConcert(FOLLOWING_DATES_ID, "STATUS:CANCELLED"),
+  );
+  expect(listStarts(rows)).toEqual([FIRST, "cancelled"]);
+});
+
+test("a later RANGE=THISANDFUTURE ends an earlier one", () => {
+  const rows = readEventRows(
+    buildConcert(START, "RRULE:FREQ=WEEKLY;COUNT=4"),
+    buildConcert(FOLLOWING_DATES_ID, "DTSTART:20270327T180000"),
+    buildConcert(
+      "RECURRENCE-ID;RANGE=THISANDFUTURE:20270403T200000",
+      "DTSTART:20270403T100000",
+    ),
+  );
+  expect(listStarts(rows)).toEqual([
+    FIRST,
+    "2027-03-27 18:00",
+    "2027-04-03 10:00",
+    "2027-04-10 10:00",
+  ]);
+});
+
 test("an override without a parent is imported", () => {
   const rows = readConcertRows(SECOND_DATE_ID, "DTSTART:20270326T180000");
   expect(listStarts(rows)).toEqual(["2027-03-26 18:00"]);

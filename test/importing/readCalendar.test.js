@@ -123,3 +123,14 @@ for (const [name, content, reason] of REFUSAL_CASES) {
     });
   });
 }
+
+test("a line folded inside a UTF-8 character keeps its accents", () => {
+  const calendar = buildCalendar([
+    [
+      "SUMMARY:F\xc3\r\n \xaate d\xe2\x80\n\t\x99hiver",
+      "DTSTART:20270320T200000",
+    ],
+  ]);
+  const [row] = readCalendarRows(Buffer.from(calendar, "latin1"));
+  expect(row.fields.title).toBe("Fête d’hiver");
+});

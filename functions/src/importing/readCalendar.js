@@ -11,6 +11,14 @@ import { buildLimitRefusal, skipDuplicates } from "./rows.js";
 // Each rule has an iteration limit; this bounds a file of many costly rules.
 const EXPANSION_TIMEOUT_MS = 20_000;
 
+// RFC 5545 lets an exporter fold a line inside a UTF-8 character, whose later bytes are 0x80 to 0xBF.
+function unfoldLines(bytes) {
+  return Buffer.from(
+    bytes.toString("latin1").replace(/\r?\n[ \t](?=[\x80-\xbf])/g, ""),
+    "latin1",
+  );
+}
+
 /**
  * Reads an iCalendar file into one row for each occurrence from `firstDay` to `lastDay`
  * inclusive, and one skipped row for each event that yields none. Throws Refusal.
@@ -20,7 +28,7 @@ export function readCalendar(bytes, { firstDay, lastDay, category }) {
     from: toInstant(firstDay),
     to: toInstant(shiftDay(lastDay, 1)),
   };
-  const events = readEvents(parseCalendar(decodeText(bytes)));
+  const events = readEvents(parseCalendar(decodeText(unfoldLines(bytes))));
   const deadline = Date.now() + EXPANSION_TIMEOUT_MS;
 
   const rows = [];

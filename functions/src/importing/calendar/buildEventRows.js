@@ -20,22 +20,14 @@ function buildSkippedRow({ title, schedule }, skip) {
 
 // The key of an occurrence holds its original date, so it survives a move.
 function buildImportKey(
-  { uid, schedule, overriddenKey },
+  { uid, schedule, recurrenceId },
   occurrenceKey,
   fields,
 ) {
   if (!uid) return hashValues("events", getEventSignature(fields));
-  if (overriddenKey) return hashValues("events", uid, overriddenKey);
-  const isSeries = schedule.rule || schedule.extraDates.length > 0;
+  const isSeries =
+    recurrenceId || schedule.rule || schedule.extraDates.length > 0;
   return hashValues("events", uid, isSeries ? occurrenceKey : null);
-}
-
-function listScheduleWarnings({ schedule, recurrenceId }) {
-  const { unknownZone } = schedule.start;
-  return [
-    unknownZone && buildNotice("unknownTimeZone", unknownZone),
-    recurrenceId?.hasRange && { reason: "followingDatesUnchanged" },
-  ].filter(Boolean);
 }
 
 function buildOccurrenceRows(event, occurrences, defaultCategory) {
@@ -53,8 +45,9 @@ function buildOccurrenceRows(event, occurrences, defaultCategory) {
   });
   if (shared.skip) return [buildSkippedRow(event, shared.skip)];
 
+  const { unknownZone } = event.schedule.start;
   const warnings = [
-    ...listScheduleWarnings(event),
+    ...(unknownZone ? [buildNotice("unknownTimeZone", unknownZone)] : []),
     ...detailWarnings,
     ...shared.warnings,
   ];
@@ -99,11 +92,7 @@ export function buildEventRows(event, interval, defaultCategory) {
   if (event.isCancelled) return skipEvent("cancelled");
   if (event.skip) return [buildSkippedRow(event, event.skip)];
 
-  const occurrences = listOccurrences(
-    event.schedule,
-    event.overriddenDates,
-    interval,
-  );
+  const occurrences = listOccurrences(event, interval);
   if (occurrences.length === 0) {
     // An overridden date already has the row of its override.
     return hasOverrideIn(event, interval) ? [] : skipEvent("outsidePeriod");

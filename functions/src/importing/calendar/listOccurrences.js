@@ -1,5 +1,6 @@
 import { overlapsInterval } from "../../../../domain/content/events.js";
 import { town } from "../../../../domain/town.js";
+import { DAY_MS } from "../../../../domain/townTime.js";
 import { expandRule } from "./recurrenceRule.js";
 
 /** Identifies an occurrence within its series: a day if `isDate`, else an instant. */
@@ -12,10 +13,10 @@ export function getOccurrenceKey(time, isDate) {
 }
 
 /**
- * Returns the `{startAt, endAt, occurrenceKey}` of `schedule` that overlap `interval`,
+ * Returns the `{time, duration, occurrenceKey}` of `schedule` that may overlap `interval`,
  * without those in its EXDATE or in `overriddenDates`.
  */
-export function listOccurrences(schedule, overriddenDates, interval) {
+function expandSchedule(schedule, overriddenDates, interval) {
   const { start, duration, rule, extraDates, excludedDates } = schedule;
   const excludedKeys = new Set(
     [...excludedDates, ...overriddenDates].map(({ time, isDate }) =>
@@ -33,13 +34,75 @@ export function listOccurrences(schedule, overriddenDates, interval) {
     const occurrenceKey = getOccurrenceKey(time, start.isDate);
     if (excludedKeys.has(occurrenceKey)) continue;
     if (excludedKeys.has(getOccurrenceKey(time, true))) continue;
-    occurrences.set(occurrenceKey, {
+    occurrences.set(occurrenceKey, { time, duration, occurrenceKey });
+  }
+  return [...occurrences.values()];
+}
+
+/** Expands the part of `series` that an event governs: from `rangeStartAt` up to the next RANGE=THISANDFUTURE. */
+function expandRange({ schedule, overriddenDates }, rangeStartAt, interval) {
+  const rangeEndAt = Math.min(
+    ...overriddenDates
+      .filter(({ hasRange }) => hasRange)
+      .map(({ time }) => time.epochMilliseconds)
+      .filter((instant) => instant > rangeStartAt),
+  );
+  return expandSchedule(schedule, overriddenDates, interval).filter(
+    ({ time }) =>
+      time.epochMilliseconds > rangeStartAt &&
+      time.epochMilliseconds < rangeEndAt,
+  );
+}
+
+/** Moves the later dates of `series` as the override moved its own, on the wall clock. */
+function expandFollowingDates({ schedule, recurrenceId, series }, interval) {
+  const { timeZoneId } = series.schedule.start.time;
+  const toWallClock = (time) => time.withTimeZone(timeZoneId).toPlainDateTime();
+  const { start, duration } = schedule;
+  const shift = toWallClock(recurrenceId.time).until(toWallClock(start.time));
+
+  // The margin of a day covers a clock change.
+  const originalStartAt = recurrenceId.time.epochMilliseconds;
+  const endOffsetMs =
+    start.time.add(duration).epochMilliseconds - originalStartAt;
+  const startOffsetMs = start.time.epochMilliseconds - originalStartAt;
+  const originalInterval = {
+    from: interval.from - endOffsetMs - DAY_MS,
+    to: interval.to - startOffsetMs + DAY_MS,
+  };
+
+  return expandRange(series, originalStartAt, originalInterval).map(
+    ({ time, occurrenceKey }) => ({
+      time: toWallClock(time).add(shift).toZonedDateTime(timeZoneId),
+      duration,
+      occurrenceKey,
+    }),
+  );
+}
+
+function expandEvent(event, interval) {
+  const { schedule, recurrenceId, overriddenKey, series } = event;
+  if (!recurrenceId) return expandRange(event, -Infinity, interval);
+  return [
+    {
+      time: schedule.start.time,
+      duration: schedule.duration,
+      occurrenceKey: overriddenKey,
+    },
+    ...(recurrenceId.hasRange && series
+      ? expandFollowingDates(event, interval)
+      : []),
+  ];
+}
+
+/** Returns the `{startAt, endAt, occurrenceKey}` of `event` that overlap `interval`, earliest first. */
+export function listOccurrences(event, interval) {
+  return expandEvent(event, interval)
+    .map(({ time, duration, occurrenceKey }) => ({
       occurrenceKey,
       startAt: time.epochMilliseconds,
       endAt: time.add(duration).epochMilliseconds,
-    });
-  }
-  return [...occurrences.values()]
+    }))
     .filter((occurrence) => overlapsInterval(occurrence, interval))
     .sort((a, b) => a.startAt - b.startAt);
 }

@@ -46,7 +46,7 @@ function skipSuperseded(revisions) {
   );
 }
 
-/** Links the `events` of one UID: a parent learns its overridden dates, an override its key. */
+/** Links the `events` of one UID: a parent learns its overridden dates, an override its key and its series. */
 function linkSeries(events) {
   const revisionGroups = groupByKey(
     events,
@@ -75,7 +75,7 @@ function linkSeries(events) {
       title: event.title || (parent?.title ?? ""),
       isCancelled: event.isCancelled || parent?.isCancelled,
       overriddenKey: getOccurrenceKey(time, isDate || isAllDaySeries),
-      overriddenDates: [],
+      series: parent && { schedule: parent.schedule, overriddenDates },
     };
   });
 }
