@@ -116,8 +116,21 @@ export async function fetchChangedItems(connection, contentType, changeCursor) {
   };
 }
 
-export function countVisibleItems(connection, contentType) {
-  return fetchCount(buildVisibleQuery(connection, contentType));
+function buildIdConstraints({ startId, endId }) {
+  return [
+    startId && where(documentId(), ">=", startId),
+    endId && where(documentId(), "<", endId),
+  ];
+}
+
+export function countVisibleItems(connection, contentType, idRange = {}) {
+  return fetchCount(
+    buildVisibleQuery(connection, contentType, ...buildIdConstraints(idRange)),
+  );
+}
+
+export function fetchItemsInIdRange(connection, contentType, idRange) {
+  return fetchItems(connection, contentType, ...buildIdConstraints(idRange));
 }
 
 /** Returns those of `ids` that are no longer visible, for one read when there is none. At most 15 ids. */

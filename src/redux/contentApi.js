@@ -1,43 +1,15 @@
 import { splitIntoChunks } from "../../domain/lists.js";
-import {
-  countVisibleItems,
-  fetchChangedItems,
-  fetchVisibleItem,
-  findRemovedIds,
-} from "../firebase/publicContent.js";
+import { fetchVisibleItem, findRemovedIds } from "../firebase/publicContent.js";
 import { contentRecords, storeContent } from "../storage/contentRecords.js";
 import { api, defineMutation } from "./api.js";
 import { defineStoredQuery } from "./storedQuery.js";
+import {
+  synchronizeCollection,
+  WHOLE_COLLECTION_KEY,
+} from "./synchronizeCollection.js";
 
-const WHOLE_COLLECTION_KEY = "all";
 // Two statuses times fifteen ids is Firestore's limit of thirty disjunctions.
 const ID_CHUNK_SIZE = 15;
-
-/**
- * Brings a collection that is stored whole up to date, for two reads if nothing
- * changed: one finds edits, and a count reveals deleted or unpublished items.
- */
-async function synchronizeCollection(connection, contentType) {
-  const record = contentRecords[contentType];
-  const { changeCursor } = record.read();
-
-  if (changeCursor) {
-    const [changes, serverCount] = await Promise.all([
-      fetchChangedItems(connection, contentType, changeCursor),
-      countVisibleItems(connection, contentType),
-    ]);
-    if (changes.items.length > 0)
-      storeContent(contentType, { ...changes, isCovered: () => false });
-    if (record.read().items.length === serverCount) return;
-  }
-
-  const collection = await fetchChangedItems(connection, contentType, null);
-  storeContent(contentType, {
-    ...collection,
-    isCovered: () => true,
-    syncedKey: WHOLE_COLLECTION_KEY,
-  });
-}
 
 async function synchronizeItem(connection, { contentType, id }) {
   const item = await fetchVisibleItem(connection, { contentType, id });

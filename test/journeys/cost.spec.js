@@ -1,4 +1,6 @@
 import { loadSamples } from "../../dev/server/loadSamples.js";
+import { firestore } from "../support/backend.js";
+import { seedContent } from "../support/fixtures.js";
 import { attachReadMeter } from "../support/readMeter.js";
 import { expect, test } from "./support/journey.js";
 
@@ -38,6 +40,25 @@ test("an unchanged guide bills 2 reads", async ({ resident }) => {
   await expect
     .poll(async () => (await measureUsage()).readCount - baseline.readCount)
     .toBe(2);
+});
+
+test("a removal from a guide of over 500 entries bills under 120 reads", async ({
+  resident,
+}) => {
+  await seedContent("guide", [
+    { id: "removed", name: "Abbaye" },
+    ...Array(500).fill({ name: "Salle" }),
+  ]);
+  await measureLaunch(resident, "/guide", "Abbaye");
+  const baseline = await measureUsage();
+
+  await firestore.doc("guide/removed").update({ status: "draft" });
+  await resident.press("Refresh");
+
+  await expect(resident.findText("Abbaye")).toHaveCount(0);
+  expect((await measureUsage()).readCount - baseline.readCount).toBeLessThan(
+    120,
+  );
 });
 
 test("a page of 20 news items moves at most 400 KB with its pictures", async ({

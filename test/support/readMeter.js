@@ -47,13 +47,18 @@ export async function attachReadMeter({ context, page }) {
   await session.send("Network.enable");
 
   let billedResponses = [];
-  session.on("Network.responseReceived", ({ type, response }) => {
+  const memoryCachedIds = new Set();
+  session.on("Network.requestServedFromCache", ({ requestId }) =>
+    memoryCachedIds.add(requestId),
+  );
+  session.on("Network.responseReceived", ({ requestId, type, response }) => {
     if (type === "Document" && response.url.startsWith(APP_URL))
       billedResponses = [];
     const isBilled = /\/image\?|\/getWeather|:runAggregationQuery/.test(
       response.url,
     );
-    if (isBilled && type !== "Preflight" && !response.fromDiskCache)
+    const isCached = response.fromDiskCache || memoryCachedIds.has(requestId);
+    if (isBilled && type !== "Preflight" && !isCached)
       billedResponses.push(response);
   });
 
