@@ -26,6 +26,8 @@ export function Button({
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
+      // Without a label, Android replaces the name with "busy" and never restores it.
+      aria-label={label}
       {...touchableProps}
       aria-busy={isLoading}
       disabled={disabled || isLoading}

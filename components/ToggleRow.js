@@ -4,7 +4,7 @@ import { sizes, spacing, useColors } from "../src/theme/index.js";
 import { Inline, Stack } from "./Layout.js";
 import { Typography } from "./Typography.js";
 
-/** A labelled switch. The whole row toggles it; assistive technology sees only the switch. */
+/** A labelled switch. The whole row toggles it; VoiceOver and TalkBack read only the switch. */
 export function ToggleRow({
   label,
   hint,
@@ -19,6 +19,8 @@ export function ToggleRow({
     <Inline gap="md" style={style}>
       <Pressable
         accessible={false}
+        accessibilityElementsHidden
+        importantForAccessibility="no-hide-descendants"
         tabIndex={-1}
         onPress={() => disabled || onChange(!value)}
         style={styles.label}
@@ -31,11 +33,12 @@ export function ToggleRow({
       </Pressable>
       <Switch
         accessibilityLabel={label}
+        accessibilityHint={hint || undefined}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
         color={colors.primary}
-        style={styles.switch}
+        style={[styles.switch, disabled && styles.disabled]}
       />
     </Inline>
   );
@@ -51,4 +54,5 @@ const styles = StyleSheet.create({
   },
   // On iOS, Switch aligns itself with the top of its row.
   switch: { alignSelf: "center" },
+  disabled: { opacity: 0.6 },
 });

@@ -5,6 +5,7 @@ import {
   PERMISSION_PLUGINS,
   PERMISSION_TEXTS,
 } from "./permissions.js";
+import { withCameraStorageLimit } from "./plugins/withCameraStorageLimit.js";
 import { withGoogleMapsKey } from "./plugins/withGoogleMapsKey.js";
 import { withMapTiles } from "./plugins/withMapTiles.js";
 import { withNoDeviceTransfer } from "./plugins/withNoDeviceTransfer.js";
@@ -89,6 +90,7 @@ export function buildAppConfig({ town, version, icons }) {
       withMapTiles,
       withGoogleMapsKey,
       withNoDeviceTransfer,
+      withCameraStorageLimit,
       ...PERMISSION_PLUGINS,
       ["expo-notifications", { icon: icons.notification, color: town.color }],
       [

@@ -75,7 +75,6 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   "android.permission.READ_CALENDAR",
   "android.permission.WRITE_CALENDAR",
   "android.permission.READ_EXTERNAL_STORAGE",
-  "android.permission.WRITE_EXTERNAL_STORAGE",
   "android.permission.SYSTEM_ALERT_WINDOW",
   // expo-notifications needs it only to restore scheduled notifications.
   "android.permission.RECEIVE_BOOT_COMPLETED",

@@ -1,7 +1,7 @@
 import { useFonts } from "expo-font";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useLayoutEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider } from "react-native-paper";
@@ -14,6 +14,8 @@ import { PersistGate } from "redux-persist/integration/react";
 import { ToastProvider } from "../components/Toast.js";
 import { ServicesContext, useServices } from "./hooks/useServices.js";
 import { i18n } from "./i18n/i18n.js";
+import { LOCALES } from "./i18n/locales.js";
+import { LocaleContext } from "./i18n/useLocale.js";
 import { RootNavigator } from "./navigation/RootNavigator.js";
 import { selectLanguage } from "./redux/preferencesSlice.js";
 import { createServices } from "./services/createServices.js";
@@ -28,8 +30,9 @@ function ThemedApp() {
   const language = useSelector(selectLanguage);
   const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
 
-  useLayoutEffect(() => {
-    if (i18n.language !== language) i18n.changeLanguage(language);
+  useEffect(() => {
+    // For a PushService, which words notifications outside React.
+    i18n.changeLanguage(language);
     services.platform.setDocumentLanguage?.(language);
   }, [language, services]);
 
@@ -38,9 +41,11 @@ function ThemedApp() {
   return (
     <ThemeProvider theme={theme.paper}>
       <StatusBar style="auto" />
-      <ToastProvider>
-        <RootNavigator theme={theme.navigation} onReady={hideAsync} />
-      </ToastProvider>
+      <LocaleContext value={LOCALES[language]}>
+        <ToastProvider>
+          <RootNavigator theme={theme.navigation} onReady={hideAsync} />
+        </ToastProvider>
+      </LocaleContext>
     </ThemeProvider>
   );
 }

@@ -24,7 +24,7 @@ export function FieldFrame({
   const scrollToView = use(ScrollToViewContext);
   const frameRef = useRef(null);
   const errorMessage = error && describeError(error);
-  useAnnouncement(errorMessage);
+  useAnnouncement(!isSubmitting && errorMessage, submitCount);
 
   const revealError = useEffectEvent(
     () => error && scrollToView?.(frameRef.current),

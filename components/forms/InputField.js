@@ -77,6 +77,8 @@ export function InputField({
         onBlur={markTouched}
         onSubmitEditing={submitsOnEnter ? submitForm : undefined}
         multiline={lineCount > 1}
+        // iOS moves a multiline input above the keyboard only if it does not scroll itself.
+        scrollEnabled={false}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         style={[

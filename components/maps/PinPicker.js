@@ -10,7 +10,7 @@ import { town } from "../../domain/town.js";
 import { useLocale } from "../../src/i18n/useLocale.js";
 import { spacing } from "../../src/theme/index.js";
 import { Button } from "../Button.js";
-import { FullScreenDialog } from "../Dialogs.js";
+import { FullScreenDialog } from "../dialogs/FullScreenDialog.js";
 import { IconButton } from "../IconButton.js";
 import { Inline } from "../Layout.js";
 import { Notice } from "../Notice.js";

@@ -6,14 +6,22 @@ const DEFAULT_ASPECT_RATIO = 1.6;
 
 /** A full-width image in its own proportions, so that a poster is never cropped. */
 export function ArticleImage({ imageUrl, alt }) {
-  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+  const [aspectRatios, setAspectRatios] = useState({});
+  const aspectRatio = aspectRatios[imageUrl] ?? DEFAULT_ASPECT_RATIO;
+
+  // Android reloads a resized image and reports its rounded size, so only the first load counts.
+  function handleLoad({ source }) {
+    if (!aspectRatios[imageUrl])
+      setAspectRatios({ [imageUrl]: source.width / source.height });
+  }
+
   if (!imageUrl) return null;
   return (
     <TownImage
       imageUrl={imageUrl}
       size="full"
       alt={alt}
-      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      onLoad={handleLoad}
       style={{ width: "100%", aspectRatio, borderRadius: radii.card }}
     />
   );

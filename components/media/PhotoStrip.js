@@ -3,7 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../src/i18n/useLocale.js";
 import { createThemedStyles, radii, spacing } from "../../src/theme/index.js";
-import { FullScreenDialog } from "../Dialogs.js";
+import { FullScreenDialog } from "../dialogs/FullScreenDialog.js";
 import { IconButton } from "../IconButton.js";
 import { Inline } from "../Layout.js";
 import { Touchable } from "../Touchable.js";

@@ -29,10 +29,7 @@ function convertHttpError({ response }) {
   // Any other answer without a reason comes from a proxy or the platform, and is not a refusal.
   if (!details?.reason || response.status >= 500)
     return new AppError("failed", details);
-  return new AppError(
-    [401, 403].includes(response.status) ? "denied" : "refused",
-    details,
-  );
+  return new AppError(response.status === 403 ? "denied" : "refused", details);
 }
 
 export async function requestFunction(connection, name, options) {

@@ -1,9 +1,10 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { usePlatform } from "./useServices.js";
 
-/** Has VoiceOver or TalkBack read `message` when it changes. Browsers rely on ARIA roles instead. */
-export function useAnnouncement(message) {
+/** Has the screen reader speak `message` when it or `repeatKey` changes. Browsers rely on ARIA roles instead. */
+export function useAnnouncement(message, repeatKey) {
+  const { announceMessage } = usePlatform();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) announceMessage?.(message);
+  }, [announceMessage, message, repeatKey]);
 }

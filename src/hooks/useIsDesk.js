@@ -1,6 +1,8 @@
 import { useWindowDimensions } from "react-native";
 import { sizes } from "../theme/index.js";
 
+/** The height excludes a large phone in landscape. */
 export function useIsDesk() {
-  return useWindowDimensions().width >= sizes.deskBreakpoint;
+  const { width, height } = useWindowDimensions();
+  return width >= sizes.minDeskWidth && height >= sizes.minDeskHeight;
 }

@@ -1,7 +1,5 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
-import "intl-pluralrules";
+import "./pluralRules.js";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
 import { REPORT_LABELS } from "../../domain/reports/labels.js";
 import { town } from "../../domain/town.js";
 import englishFiles from "./en/index.js";
@@ -16,7 +14,7 @@ function buildResources(files, reportLabels) {
   return { translation: Object.assign({}, ...files, { errors, reportLabels }) };
 }
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance();
 
 i18n.init({
   lng: DEFAULT_LANGUAGE,

@@ -14,6 +14,9 @@ import { TabNavigator } from "./TabNavigator.js";
 
 const RootStack = createNativeStackNavigator();
 
+// From iOS 26, a swipe anywhere goes back by default, which would compete with dragging a map.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const documentTitle = {
   formatter: (options) =>
     [...new Set([options?.title, town.name])].filter(Boolean).join(" · "),
@@ -40,7 +43,7 @@ export function RootNavigator({ theme, onReady }) {
       onStateChange={updateCurrentRoute}
     >
       <RootStack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={renderInErrorBoundary}
       >
         <RootStack.Screen name="Tabs" component={TabNavigator} />

@@ -71,8 +71,8 @@ export function watchConnectivity({
     "change",
     (appState) => {
       if (appState !== "active") return;
-      // iOS reports no network change that happens in the background.
-      NetInfo.refresh();
+      // iOS reports no network change that happens in the background, so the probe decides.
+      isNetworkAbsent = false;
       scheduleProbe(0);
       if (Date.now() - lastSyncAt > FOREGROUND_SYNC_INTERVAL_MS)
         refetchQueries();

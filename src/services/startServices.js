@@ -6,6 +6,7 @@ import { reportsRecord } from "../storage/residentRecords.js";
 import { receiveAlerts } from "./alertReception.js";
 import { syncRegistration } from "./alertRegistration.js";
 import { watchConnectivity } from "./connectivity.js";
+import { resetInterruptedPicker } from "./photoPicker.js";
 
 const REGISTRATION_RETRY_DELAY_MS = 30_000;
 
@@ -61,6 +62,7 @@ export function startServices({
     }),
   ];
 
+  resetInterruptedPicker();
   outbox.start();
   outbox.prune(reportsRecord.read().map((report) => report.id));
   syncSubscription();

@@ -8,5 +8,6 @@ export const sizes = {
   iconTile: 42,
   tabBar: 64,
   readableColumn: 720,
-  deskBreakpoint: 900,
+  minDeskWidth: 900,
+  minDeskHeight: 500,
 };

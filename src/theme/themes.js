@@ -1,14 +1,12 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from "react-native-paper";
+import { configureFonts, DefaultTheme } from "react-native-paper";
 import { darkColors, lightColors } from "./colors.js";
 import { fontFamilies } from "./typography.js";
 
-function buildPaperTheme(baseTheme, colors) {
+// Paper's Babel plugin has no mapping for MD3DarkTheme, whose import would bundle unused components.
+function buildPaperTheme(isDark, colors) {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: {
         fontFamily: fontFamilies.regular,
@@ -17,7 +15,7 @@ function buildPaperTheme(baseTheme, colors) {
       },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       primaryContainer: colors.accentTint,
       onPrimaryContainer: colors.accent,
@@ -38,7 +36,7 @@ function buildPaperTheme(baseTheme, colors) {
       error: colors.danger,
       backdrop: colors.scrim,
       elevation: Object.fromEntries(
-        Object.keys(baseTheme.colors.elevation).map((level) => [
+        Object.keys(DefaultTheme.colors.elevation).map((level) => [
           level,
           colors.card,
         ]),
@@ -69,11 +67,11 @@ function buildNavigationTheme(isDark, colors) {
 }
 
 export const lightTheme = {
-  paper: buildPaperTheme(MD3LightTheme, lightColors),
+  paper: buildPaperTheme(false, lightColors),
   navigation: buildNavigationTheme(false, lightColors),
 };
 
 export const darkTheme = {
-  paper: buildPaperTheme(MD3DarkTheme, darkColors),
+  paper: buildPaperTheme(true, darkColors),
   navigation: buildNavigationTheme(true, darkColors),
 };

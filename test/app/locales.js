@@ -1,14 +1,3 @@
-import { formatDay, formatInstant } from "../../domain/timeFormat.js";
-import { i18n } from "../../src/i18n/i18n.js";
+import { LOCALES } from "../../src/i18n/locales.js";
 
-function buildTestLocale(language) {
-  return {
-    language,
-    t: i18n.getFixedT(language),
-    formatDay: (day, style) => formatDay(day, style, language),
-    formatInstant: (instant, style) => formatInstant(instant, style, language),
-  };
-}
-
-export const french = buildTestLocale("fr");
-export const english = buildTestLocale("en");
+export const { fr: french, en: english } = LOCALES;

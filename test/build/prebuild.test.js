@@ -52,7 +52,17 @@ test("Android declares only the permissions that the app uses", async () => {
     "android.permission.INTERNET",
     "android.permission.POST_NOTIFICATIONS",
     "android.permission.VIBRATE",
+    "android.permission.WRITE_EXTERNAL_STORAGE",
   ]);
+});
+
+test("Android's storage permission ends at Android 9", () => {
+  expect(
+    readFileSync(
+      project.resolvePath("android/app/src/main/AndroidManifest.xml"),
+      "utf8",
+    ),
+  ).toContain('WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"');
 });
 
 test("Android neither backs up nor transfers the app's data", async () => {

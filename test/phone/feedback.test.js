@@ -22,7 +22,18 @@ import {
   sendReportForm,
 } from "./support/reportForm.js";
 
-const { announceForAccessibility } = AccessibilityInfo;
+function listAnnouncements() {
+  return AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+    ([message]) => message,
+  );
+}
+
+function returnToForeground() {
+  return emitEvent(() => {
+    for (const [, listener] of AppState.addEventListener.mock.calls)
+      listener("active");
+  });
+}
 
 describe("refreshing", () => {
   const newArticle = {
@@ -50,10 +61,7 @@ describe("refreshing", () => {
 
   test("returning to the foreground after an hour shows a new article", async () => {
     jest.setSystemTime(NOW + HOUR_MS);
-    await emitEvent(() => {
-      for (const [, listener] of AppState.addEventListener.mock.calls)
-        listener("active");
-    });
+    await returnToForeground();
 
     expect(screen.getByText(newArticle.title)).toBeOnTheScreen();
   });
@@ -76,8 +84,16 @@ describe("screen readers", () => {
     await describeProblem();
     await sendReportForm();
 
-    expect(announceForAccessibility).toHaveBeenLastCalledWith(
-      t("errors.locationRequired"),
+    expect(listAnnouncements().at(-1)).toBe(t("errors.locationRequired"));
+  });
+
+  test("an unchanged error is announced again at each submit", async () => {
+    await launchApp("report");
+    await describeProblem();
+    await sendReportForm();
+    await sendReportForm();
+    expect(listAnnouncements()).toEqual(
+      Array(2).fill(t("errors.locationRequired")),
     );
   });
 
@@ -86,9 +102,7 @@ describe("screen readers", () => {
     const [listener] = NetInfo.addEventListener.mock.lastCall;
     await emitEvent(() => listener({ isConnected: false }));
 
-    expect(announceForAccessibility).toHaveBeenLastCalledWith(
-      t("common.offline"),
-    );
+    expect(listAnnouncements().at(-1)).toBe(t("common.offline"));
   });
 
   test("a sent report is announced with its reference", async () => {
@@ -97,13 +111,22 @@ describe("screen readers", () => {
     await placePin();
     await sendReportForm();
 
-    expect(announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(listAnnouncements().at(-1)).toBe(
       `${t("reports.confirmation.sent")}. ${NEW_REFERENCE}`,
     );
   });
 });
 
 describe("failures", () => {
+  test("a network that returned in the background is noticed without a NetInfo event", async () => {
+    await launchApp();
+    const [listener] = NetInfo.addEventListener.mock.lastCall;
+    await emitEvent(() => listener({ isConnected: false }));
+
+    await returnToForeground();
+    expect(screen.queryByText(t("common.offline"))).toBeNull();
+  });
+
   test("a screen that throws shows the error card and leaves the tabs working", async () => {
     fetchChangedItems.mockResolvedValueOnce({
       items: [{ ...guideEntry, name: null }],

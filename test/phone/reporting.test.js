@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
+import { reloadAppAsync } from "expo";
 import { Directory, Paths } from "expo-file-system";
 import {
   getPendingResultAsync,
   launchCameraAsync,
+  launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import {
@@ -81,6 +83,45 @@ describe("photos", () => {
     const [storedFile] = new Directory(Paths.document, "report-photos").list();
     const { photos } = await sendReportForm();
     expect(photos).toEqual([await storedFile.base64()]);
+  });
+
+  test("an unreadable photo leaves no copy in the cache", async () => {
+    launchCameraAsync.mockResolvedValue(createPickerResult(null));
+    await pressControl(t("photos.camera"));
+
+    expect(screen.getByText(t("errors.photoUnreadable"))).toBeOnTheScreen();
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
+  test("the report cannot be sent while the picker is loading photos", async () => {
+    let resolvePick;
+    launchImageLibraryAsync.mockReturnValue(
+      new Promise((resolve) => {
+        resolvePick = resolve;
+      }),
+    );
+    const getSubmitButton = () =>
+      screen.getByRole("button", { name: t("reports.form.submit") });
+
+    await pressControl(t("photos.gallery"));
+    expect(getSubmitButton()).toBeDisabled();
+    await emitEvent(() => resolvePick({ canceled: true, assets: null }));
+    expect(getSubmitButton()).toBeEnabled();
+  });
+
+  test("an activity recreated behind the camera reloads the app", async () => {
+    let resolvePick;
+    launchCameraAsync.mockReturnValue(
+      new Promise((resolve) => {
+        resolvePick = resolve;
+      }),
+    );
+    await pressControl(t("photos.camera"));
+    await screen.unmountAsync();
+
+    await launchApp("report");
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+    await emitEvent(() => resolvePick(null));
   });
 
   test("a restart behind the camera keeps the form and recovers the photo", async () => {

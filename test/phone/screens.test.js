@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { getContentTitle } from "../../domain/content/types.js";
 import { town } from "../../domain/town.js";
+import { DAY_MS } from "../../domain/townTime.js";
+import { fetchAverageResolutionMs } from "../../src/firebase/handlerReports.js";
 import {
   PUBLIC_ROUTES,
   STAFF_ROUTES,
@@ -49,7 +51,7 @@ const ROUTE_CASES = {
   },
   Weather: { text: "Éclaircies" },
   AlertInbox: { text: worksAlert.body },
-  AlertSettings: { text: town.alertTopics[0].label.fr },
+  AlertSettings: { text: t("alerts.settings.topics") },
   Language: { text: "English" },
   Legal: { document: "notice", text: town.legal.publicationDirector },
   Erasure: { text: t("erasure.openWarning", { count: 1 }) },
@@ -114,4 +116,10 @@ describe("a staff member", () => {
     await launchAsStaff("staff/alerts/new");
     expect(screen.getByText(t("alertSending.preview"))).toBeOnTheScreen();
   });
+});
+
+test("French plurals work without the engine's Intl.PluralRules", async () => {
+  fetchAverageResolutionMs.mockResolvedValueOnce(1.5 * DAY_MS);
+  await launchAsStaff("staff/figures");
+  expect(screen.getByText("1,5 jour")).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, screen } from "@testing-library/react-native";
+import axios from "axios";
 import { createEventInCalendarAsync } from "expo-calendar/legacy";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -88,6 +89,7 @@ describe("maps app", () => {
 
 describe("magazine", () => {
   test("a PDF goes to the browser on Android, and is embedded on iOS", async () => {
+    openBrowserAsync.mockResolvedValue({ type: "opened" });
     await launchApp("magazine");
     await pressControl(pdfIssue.title);
 
@@ -100,6 +102,28 @@ describe("magazine", () => {
         ios: { embeddedUrl: pdfIssue.viewerUrl },
       }),
     );
+  });
+
+  test("a PDF whose address has no extension is embedded only on iOS", async () => {
+    axios.head.mockResolvedValue({
+      headers: { "content-type": "application/pdf" },
+    });
+    await launchApp(`magazine/${webIssue.id}`);
+    expect(Boolean(screen.UNSAFE_queryByType("WebView"))).toBe(
+      Platform.OS === "ios",
+    );
+    expect(Boolean(screen.queryByText(t("magazine.cannotEmbed")))).toBe(
+      Platform.OS === "android",
+    );
+  });
+
+  test("a phone without a browser says that it cannot open the issue", async () => {
+    openBrowserAsync.mockRejectedValue(
+      new Error("No matching browser activity found"),
+    );
+    await launchApp(`magazine/${webIssue.id}`);
+    await pressControl(t("magazine.openInBrowser"));
+    expect(screen.getByText(t("errors.cannotOpen"))).toBeOnTheScreen();
   });
 
   test("an HTTP error in the viewer offers the browser", async () => {

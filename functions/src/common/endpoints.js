@@ -20,11 +20,16 @@ export function defineCallable(
   { role, schema = object().noUnknown(), ...options },
   handler,
 ) {
-  return onCall({ ...DEFAULT_OPTIONS, ...options }, async ({ auth, data }) => {
-    if (!auth) throw new Refusal("unauthenticated", "signInRequired");
-    if (role) await requireStaffRole(auth.token, role);
-    return handler(parseInput(schema, data ?? {}), auth);
-  });
+  return onCall(
+    { ...DEFAULT_OPTIONS, ...options },
+    async ({ auth, data, rawRequest }) => {
+      // iOS can keep even a POST response in its disk cache.
+      rawRequest.res.set("Cache-Control", "no-store");
+      if (!auth) throw new Refusal("unauthenticated", "signInRequired");
+      if (role) await requireStaffRole(auth.token, role);
+      return handler(parseInput(schema, data ?? {}), auth);
+    },
+  );
 }
 
 /** Defines a public HTTP GET function. A Refusal is sent in the same JSON form as a callable's. */

@@ -28,16 +28,17 @@ export async function storeContentImage(base64) {
 }
 
 async function isImageUsed(imageId) {
-  for (const contentType of CONTENT_TYPE_NAMES) {
-    const users = await firestore
-      .collection(contentType)
-      .where("imageIds", "array-contains", imageId)
-      .select()
-      .limit(1)
-      .get();
-    if (!users.empty) return true;
-  }
-  return false;
+  const results = await Promise.all(
+    CONTENT_TYPE_NAMES.map((contentType) =>
+      firestore
+        .collection(contentType)
+        .where("imageIds", "array-contains", imageId)
+        .select()
+        .limit(1)
+        .get(),
+    ),
+  );
+  return results.some((items) => !items.empty);
 }
 
 /** Deletes the content image `imageId` unless an item uses it. Ignores a report's photo. */

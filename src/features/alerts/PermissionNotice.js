@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Button } from "../../../components/Button.js";
-import { Dialog } from "../../../components/Dialogs.js";
+import { Dialog } from "../../../components/dialogs/Dialog.js";
 import { Notice } from "../../../components/Notice.js";
 import { Typography } from "../../../components/Typography.js";
 import { useLocale } from "../../i18n/useLocale.js";
@@ -38,10 +38,6 @@ export function PermissionNotice() {
           onClose={() => setIsHelpOpen(false)}
         >
           <Typography>{t("alerts.permission.browserHelp")}</Typography>
-          <Button
-            label={t("common.close")}
-            onPress={() => setIsHelpOpen(false)}
-          />
         </Dialog>
       )}
     </Notice>

@@ -18,8 +18,8 @@ export function WeekSwiper({ onSwipe, style, children }) {
     .onStart(() => setIsSwiping(true))
     .onFinalize(() => setIsSwiping(false))
     .onUpdate(({ translationX }) => translateX.setValue(translationX))
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE_PX) {
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE_PX) {
         onSwipe(-Math.sign(translationX));
         // The new week slides in from the opposite side.
         translateX.setValue(-translationX);
@@ -34,7 +34,10 @@ export function WeekSwiper({ onSwipe, style, children }) {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Animated.View style={[style, { transform: [{ translateX }] }]}>
-        <View style={{ pointerEvents: isSwiping ? "none" : "auto" }}>
+        <View
+          collapsable={false}
+          style={{ pointerEvents: isSwiping ? "none" : "auto" }}
+        >
           {children}
         </View>
       </Animated.View>

@@ -12,6 +12,7 @@ import {
   QueryBoundary,
 } from "../../../components/QueryBoundary.js";
 import { ScrollColumn } from "../../../components/ScrollColumn.js";
+import { useOpenLink } from "../../hooks/useOpenLink.js";
 import { usePlatform } from "../../hooks/useServices.js";
 import { useLocale } from "../../i18n/useLocale.js";
 import { selectIsOffline } from "../../redux/connectivitySlice.js";
@@ -20,6 +21,7 @@ import { useRouteItem } from "../content/useRouteItem.js";
 export function MagazineIssueScreen() {
   const { t } = useLocale();
   const { EmbeddedPage, canEmbedPage } = usePlatform();
+  const openInBrowser = useOpenLink(openBrowserAsync);
   const query = useRouteItem("magazine");
   const isOffline = useSelector(selectIsOffline);
   const [hasFailed, setHasFailed] = useState(false);
@@ -31,7 +33,7 @@ export function MagazineIssueScreen() {
   const openProps = {
     icon: mdiOpenInNew,
     label: t("magazine.openInBrowser"),
-    onPress: () => openBrowserAsync(issue.viewerUrl),
+    onPress: () => openInBrowser(issue.viewerUrl),
   };
 
   function renderFallback() {

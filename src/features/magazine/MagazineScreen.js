@@ -1,15 +1,17 @@
 import mdiBookOpenPageVariantOutline from "@iconify-icons/mdi/book-open-page-variant-outline.js";
 import { openBrowserAsync } from "expo-web-browser";
+import { useOpenLink } from "../../hooks/useOpenLink.js";
 import { usePlatform } from "../../hooks/useServices.js";
 import { CollectionPage } from "../content/CollectionPage.js";
 import { IssueCard } from "./IssueCard.js";
 
 export function MagazineScreen({ navigation }) {
   const { canEmbedPage } = usePlatform();
+  const openInBrowser = useOpenLink(openBrowserAsync);
 
   function openIssue({ id, viewerUrl }) {
     if (canEmbedPage(viewerUrl)) navigation.navigate("MagazineIssue", { id });
-    else openBrowserAsync(viewerUrl);
+    else openInBrowser(viewerUrl);
   }
 
   return (

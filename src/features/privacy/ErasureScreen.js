@@ -3,7 +3,7 @@ import mdiEraser from "@iconify-icons/mdi/eraser.js";
 import { useState } from "react";
 import { Button } from "../../../components/Button.js";
 import { Card } from "../../../components/Card.js";
-import { ConfirmDialog } from "../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../components/dialogs/ConfirmDialog.js";
 import { EmptyCard } from "../../../components/EmptyCard.js";
 import { Notice } from "../../../components/Notice.js";
 import { Page } from "../../../components/Page.js";

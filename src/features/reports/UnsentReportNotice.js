@@ -2,7 +2,7 @@ import mdiTrashCanOutline from "@iconify-icons/mdi/trash-can-outline.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "../../../components/Button.js";
-import { ConfirmDialog } from "../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../components/dialogs/ConfirmDialog.js";
 import { Notice } from "../../../components/Notice.js";
 import { useLocale } from "../../i18n/useLocale.js";
 import { useDeleteUnsentReportMutation } from "../../redux/ownReportsApi.js";

@@ -14,6 +14,7 @@ export async function shareFile({ name, mimeType, text }) {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   URL.revokeObjectURL(href);
+  return { isDownloaded: true };
 }
 
 /** In a browser, expo-document-picker gives the content as a data URL. */

@@ -3,7 +3,7 @@ import NativePicker, {
 } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
-import { ConfirmDialog } from "../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../components/dialogs/ConfirmDialog.js";
 import { Touchable } from "../../../components/Touchable.js";
 import { Typography } from "../../../components/Typography.js";
 import { town } from "../../../domain/town.js";

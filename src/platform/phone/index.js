@@ -1,3 +1,4 @@
+import { announceMessage } from "./announcements.js";
 import { addToCalendar } from "./calendar.js";
 import { DateTimeInput } from "./DateTimeInput.js";
 import { canEmbedPage, EmbeddedPage } from "./EmbeddedPage.js";
@@ -22,6 +23,7 @@ export const phonePlatform = {
   photoStore,
   notificationPermission,
   addToCalendar,
+  announceMessage,
   buildMapsUrl,
   canEmbedPage,
   deleteTemporaryFile,

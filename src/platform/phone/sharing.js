@@ -18,6 +18,8 @@ export async function shareFile({ name, mimeType, text }) {
   file.create({ intermediates: true, overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType });
+  // The sheet does not say whether it was used or cancelled.
+  return { isDownloaded: false };
 }
 
 export function deleteSharedFiles() {
@@ -25,10 +27,7 @@ export function deleteSharedFiles() {
   if (directory.exists) directory.delete();
 }
 
-/** Returns the content of an expo-document-picker asset as base64, and deletes the picker's copy. */
-export async function readPickedFile({ uri }) {
-  const file = new File(uri);
-  const base64 = await file.base64();
-  file.delete();
-  return base64;
+/** Returns the content of an expo-document-picker asset as base64. */
+export function readPickedFile({ uri }) {
+  return new File(uri).base64();
 }

@@ -70,7 +70,7 @@ jest.mock("../../../src/firebase/handlerReports.js", () => ({
   subscribeToReportEvents: mockSubscription(() => [mockFixtures.reportEvent]),
   fetchNearbyReports: async () => [],
   countReports: async () => 7,
-  fetchAverageResolutionMs: async () => 2.5 * 24 * 3_600_000,
+  fetchAverageResolutionMs: jest.fn(async () => 2.5 * 24 * 3_600_000),
 }));
 
 jest.mock("../../../src/firebase/editorReads.js", () => {

@@ -1,3 +1,4 @@
+import axios from "axios";
 import { useFonts } from "expo-font";
 import {
   getPendingResultAsync,
@@ -33,6 +34,7 @@ export function applyNativeDefaults() {
   jest
     .spyOn(Platform, "Version", "get")
     .mockReturnValue(Platform.OS === "android" ? 35 : "18.0");
+  axios.head.mockResolvedValue({ headers: { "content-type": "text/html" } });
   Linking.openURL.mockResolvedValue();
   useFonts.mockReturnValue([true, null]);
 

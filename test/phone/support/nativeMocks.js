@@ -17,6 +17,11 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock("axios", () => ({ head: jest.fn() }));
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  reloadAppAsync: jest.fn(),
+}));
 jest.mock("expo-calendar/legacy", () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(),

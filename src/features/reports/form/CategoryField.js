@@ -11,12 +11,14 @@ import { createThemedStyles, radii, spacing } from "../../../theme/index.js";
 import { CATEGORY_ICONS } from "../reportAppearance.js";
 
 const MIN_TILE_WIDTH = 96;
+const MAX_TILE_SCALE = 2.5;
 
 export function CategoryField({ name, label }) {
   const { t } = useLocale();
   const styles = useStyles();
   const { value, setValue, error } = useFormField(name);
-  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const minWidth =
+    MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TILE_SCALE);
 
   return (
     <FieldFrame label={label} error={error}>
@@ -59,7 +61,8 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { alignItems: "stretch" },
   tile: {
     flexGrow: 1,
-    flexBasis: "30%",
+    // Yoga does not recompute a percentage `flexBasis` after a rotation.
+    width: "30%",
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: 2,

@@ -70,6 +70,8 @@ export function LocationField({ name, label, hasStarted, isFirstForm }) {
       </Inline>
       {picker && (
         <PinPicker
+          // iOS drops a Modal that opens behind the photo gallery; a new key presents it again.
+          key={picker.id}
           initialPoint={picker.initialPoint}
           notice={picker.reason && describeError(picker)}
           onConfirm={input.confirmPin}

@@ -10,12 +10,11 @@ import { MAX_REPORT_PHOTOS } from "../../../../domain/reports/schemas.js";
 import { usePlatform } from "../../../hooks/useServices.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import {
-  isCameraSupported,
   pickFromCamera,
   pickFromGallery,
-  preparePhoto,
   recoverPendingPick,
 } from "../../../services/photoPicker.js";
+import { preparePhoto } from "../../../services/preparePhoto.js";
 import { LocalPhoto } from "../ReportPhotos.js";
 
 /** The value is a list of photo store ids. `isBusy` is the form's, which must not submit while it is true. */
@@ -32,14 +31,14 @@ export function PhotosField({ name, label, isBusy, onBusyChange }) {
     setError(details ?? { reason: "storageFull" });
   }
 
-  async function addPhotos(uris) {
+  async function storePhotos(uris) {
     if (uris.length === 0) return;
     setError(
       uris.length > freeCount
         ? { reason: "tooManyPhotos", max: MAX_REPORT_PHOTOS }
         : null,
     );
-    onBusyChange(true);
+    uris.slice(freeCount).forEach(platform.deleteTemporaryFile);
     const addedIds = [];
     for (const uri of uris.slice(0, freeCount)) {
       try {
@@ -49,6 +48,12 @@ export function PhotosField({ name, label, isBusy, onBusyChange }) {
       }
     }
     await setValue([...photoIds, ...addedIds]);
+  }
+
+  // The form is busy from the start, because iOS closes its picker before it has downloaded the photos.
+  async function addPhotos(pickPhotos) {
+    onBusyChange(true);
+    await pickPhotos().then(storePhotos, showError);
     onBusyChange(false);
   }
 
@@ -58,7 +63,9 @@ export function PhotosField({ name, label, isBusy, onBusyChange }) {
     photoStore.remove(photoId);
   }
 
-  const addRecoveredPhotos = useEffectEvent(addPhotos);
+  const addRecoveredPhotos = useEffectEvent((uris) => {
+    if (uris.length > 0) addPhotos(async () => uris);
+  });
   useEffect(() => {
     recoverPendingPick().then((uris) => addRecoveredPhotos(uris));
   }, []);
@@ -80,23 +87,19 @@ export function PhotosField({ name, label, isBusy, onBusyChange }) {
       )}
       {!isBusy && freeCount > 0 && (
         <Inline wrap>
-          {isCameraSupported() && (
-            <Button
-              grow
-              variant="tonal"
-              icon={mdiCameraOutline}
-              label={t("photos.camera")}
-              onPress={() => pickFromCamera().then(addPhotos, showError)}
-            />
-          )}
+          <Button
+            grow
+            variant="tonal"
+            icon={mdiCameraOutline}
+            label={t("photos.camera")}
+            onPress={() => addPhotos(pickFromCamera)}
+          />
           <Button
             grow
             variant="tonal"
             icon={mdiImageOutline}
             label={t("photos.gallery")}
-            onPress={() =>
-              pickFromGallery(freeCount).then(addPhotos, showError)
-            }
+            onPress={() => addPhotos(() => pickFromGallery(freeCount))}
           />
         </Inline>
       )}

@@ -28,7 +28,11 @@ export function ReportFields({ submitError, isFirstForm }) {
   }, [dispatch, values]);
 
   return (
-    <Stack style={{ pointerEvents: isSubmitting ? "none" : "auto" }}>
+    // Changing `pointerEvents` on a collapsable view would reattach its native children.
+    <Stack
+      collapsable={false}
+      style={{ pointerEvents: isSubmitting ? "none" : "auto" }}
+    >
       <Card>
         <CategoryField name="category" label={t("reports.form.category")} />
         <InputField

@@ -20,7 +20,11 @@ export function useLocationInput({
   function openPicker({ reason = null, approximatePoint } = {}) {
     latestRequestId.current += 1;
     setIsLocating(false);
-    setPicker({ reason, initialPoint: location ?? approximatePoint });
+    setPicker({
+      id: latestRequestId.current,
+      reason,
+      initialPoint: location ?? approximatePoint,
+    });
   }
 
   async function locateDevice({ isAutomatic } = {}) {

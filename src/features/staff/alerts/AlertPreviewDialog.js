@@ -1,5 +1,5 @@
 import { Card, HeroCard } from "../../../../components/Card.js";
-import { ConfirmDialog } from "../../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../../components/dialogs/ConfirmDialog.js";
 import { Notice } from "../../../../components/Notice.js";
 import { Typography } from "../../../../components/Typography.js";
 import { useServices } from "../../../hooks/useServices.js";

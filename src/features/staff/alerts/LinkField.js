@@ -3,7 +3,7 @@ import mdiLinkVariant from "@iconify-icons/mdi/link-variant.js";
 import { useState } from "react";
 import { Button } from "../../../../components/Button.js";
 import { ChipGroup } from "../../../../components/Chips.js";
-import { FullScreenDialog } from "../../../../components/Dialogs.js";
+import { FullScreenDialog } from "../../../../components/dialogs/FullScreenDialog.js";
 import { NoMatchCard } from "../../../../components/EmptyCard.js";
 import { FieldFrame } from "../../../../components/forms/FieldFrame.js";
 import { useFormField } from "../../../../components/forms/useFormField.js";

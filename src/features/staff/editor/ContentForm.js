@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useSelector } from "react-redux";
 import { Button } from "../../../../components/Button.js";
 import { Card } from "../../../../components/Card.js";
-import { FullScreenDialog } from "../../../../components/Dialogs.js";
+import { FullScreenDialog } from "../../../../components/dialogs/FullScreenDialog.js";
 import { Inline } from "../../../../components/Layout.js";
 import { ErrorNotice, Notice } from "../../../../components/Notice.js";
 import { Pill } from "../../../../components/Pill.js";

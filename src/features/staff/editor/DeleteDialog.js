@@ -1,4 +1,4 @@
-import { ConfirmDialog } from "../../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../../components/dialogs/ConfirmDialog.js";
 import { useToast } from "../../../../components/Toast.js";
 import { getContentTitle } from "../../../../domain/content/types.js";
 import { useLocale } from "../../../i18n/useLocale.js";

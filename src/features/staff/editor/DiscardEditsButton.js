@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Button } from "../../../../components/Button.js";
-import { ConfirmDialog } from "../../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../../components/dialogs/ConfirmDialog.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 
 export function DiscardEditsButton({ onDiscard }) {

@@ -2,7 +2,7 @@ import mdiAccountArrowRightOutline from "@iconify-icons/mdi/account-arrow-right-
 import mdiTagOutline from "@iconify-icons/mdi/tag-outline.js";
 import { useState } from "react";
 import { ChipGroup } from "../../../../components/Chips.js";
-import { ConfirmDialog } from "../../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../../components/dialogs/ConfirmDialog.js";
 import { MenuGroup, MenuItem } from "../../../../components/Menu.js";
 import { REPORT_CATEGORIES } from "../../../../domain/reports/schemas.js";
 import { town } from "../../../../domain/town.js";

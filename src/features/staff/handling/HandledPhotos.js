@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ConfirmDialog } from "../../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../../components/dialogs/ConfirmDialog.js";
 import { PhotoStrip } from "../../../../components/media/PhotoStrip.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import { HandlerPhoto } from "../../reports/ReportPhotos.js";

@@ -30,12 +30,13 @@ export function InboxControls({ filter, onChange }) {
     const { data } = await exportReports(filter);
     if (!data) return;
     try {
-      await shareFile({
+      const { isDownloaded } = await shareFile({
         name: `signalements-${getTownDay(Date.now())}.csv`,
         mimeType: "text/csv",
         text: data.csv,
       });
-      showToast(t("handling.exported", { count: data.reportCount }));
+      if (isDownloaded)
+        showToast(t("handling.exported", { count: data.reportCount }));
     } catch {
       showToast(t("errors.cannotOpen"));
     }

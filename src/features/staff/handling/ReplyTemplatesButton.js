@@ -1,7 +1,7 @@
 import mdiTextBoxOutline from "@iconify-icons/mdi/text-box-outline.js";
 import { useState } from "react";
 import { Button } from "../../../../components/Button.js";
-import { Dialog } from "../../../../components/Dialogs.js";
+import { Dialog } from "../../../../components/dialogs/Dialog.js";
 import { useFormField } from "../../../../components/forms/useFormField.js";
 import { MenuGroup, MenuItem } from "../../../../components/Menu.js";
 import { town } from "../../../../domain/town.js";
@@ -42,11 +42,6 @@ export function ReplyTemplatesButton({ name }) {
               />
             ))}
           </MenuGroup>
-          <Button
-            variant="tonal"
-            label={t("common.close")}
-            onPress={() => setIsOpen(false)}
-          />
         </Dialog>
       )}
     </>

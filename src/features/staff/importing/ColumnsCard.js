@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { Button } from "../../../../components/Button.js";
-import { Dialog } from "../../../../components/Dialogs.js";
+import { Dialog } from "../../../../components/dialogs/Dialog.js";
 import { MenuGroup, MenuItem } from "../../../../components/Menu.js";
 import { Notice } from "../../../../components/Notice.js";
 import { SectionHeading } from "../../../../components/SectionHeading.js";
@@ -79,11 +78,6 @@ export function ColumnsCard({
               />
             ))}
           </MenuGroup>
-          <Button
-            variant="tonal"
-            label={t("common.cancel")}
-            onPress={() => setEditedField(null)}
-          />
         </Dialog>
       )}
     </>

@@ -4,6 +4,7 @@ import { Button } from "../../../../components/Button.js";
 import { EmptyCard } from "../../../../components/EmptyCard.js";
 import { ErrorNotice, Notice } from "../../../../components/Notice.js";
 import { ScrollColumn } from "../../../../components/ScrollColumn.js";
+import { useAnnouncement } from "../../../hooks/useAnnouncement.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import { usePublishBatchMutation } from "../../../redux/editorApi.js";
 
@@ -15,6 +16,7 @@ export function ImportOutcome({
   const { t } = useLocale();
   const navigation = useNavigation();
   const [publishBatch, { data, isLoading, error }] = usePublishBatchMutation();
+  useAnnouncement(t("importing.done"));
 
   return (
     <ScrollColumn>

@@ -13,7 +13,7 @@ import { IMPORT_KINDS } from "./importKinds.js";
 export function useImport(contentType) {
   const { functionName, optionsSchema, buildDefaults } =
     IMPORT_KINDS[contentType];
-  const { readPickedFile } = usePlatform();
+  const { deleteTemporaryFile, readPickedFile } = usePlatform();
   const [requestPreview, preview] = useImportContentMutation();
   const [requestImport, outcome] = useImportContentMutation();
   const [file, setFile] = useState(null);
@@ -47,9 +47,7 @@ export function useImport(contentType) {
       requestPreview({ ...options, functionName, file: file.base64 });
   }, [file, options, optionsSchema, functionName, requestPreview]);
 
-  async function pickFile() {
-    const asset = (await getDocumentAsync()).assets?.[0];
-    if (!asset) return;
+  async function loadFile(asset) {
     if (asset.size > MAX_IMPORT_BYTES)
       return setFileError({ reason: "fileTooLarge" });
     if (asset.size === 0) return setFileError({ reason: "emptyFile" });
@@ -58,6 +56,12 @@ export function useImport(contentType) {
     if (form.values.columns) form.setFieldValue("columns", null);
     setFileError(null);
     setFile({ name: asset.name, base64 });
+  }
+
+  async function pickFile() {
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (asset)
+      await loadFile(asset).finally(() => deleteTemporaryFile(asset.uri));
   }
 
   const isPreviewCurrent = options === form.values && form.isValid;

@@ -2,7 +2,7 @@ import mdiLogout from "@iconify-icons/mdi/logout.js";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../../../components/Button.js";
-import { ConfirmDialog } from "../../../../components/Dialogs.js";
+import { ConfirmDialog } from "../../../../components/dialogs/ConfirmDialog.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import { useSignOutStaffMutation } from "../../../redux/staffApi.js";
 import { selectStaffMember } from "../../../redux/staffSessionSlice.js";

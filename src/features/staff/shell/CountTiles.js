@@ -27,7 +27,7 @@ const useStyles = createThemedStyles((colors) => ({
   tiles: { alignItems: "stretch" },
   tile: {
     flexGrow: 1,
-    flexBasis: "40%",
+    width: "40%",
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.heroTile,

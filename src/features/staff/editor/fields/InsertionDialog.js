@@ -1,9 +1,5 @@
-import { Button } from "../../../../../components/Button.js";
-import { Dialog } from "../../../../../components/Dialogs.js";
-import { Form } from "../../../../../components/forms/Form.js";
+import { FormDialog } from "../../../../../components/dialogs/FormDialog.js";
 import { InputField } from "../../../../../components/forms/InputField.js";
-import { SubmitButton } from "../../../../../components/forms/SubmitButton.js";
-import { Inline } from "../../../../../components/Layout.js";
 import { TEXT_LIMITS } from "../../../../../domain/content/schemas.js";
 import {
   buildTextSchema,
@@ -26,35 +22,27 @@ export function InsertionDialog({
   const { t } = useLocale();
   const isLink = kind === "link";
   return (
-    <Dialog title={t(`editor.format.${kind}`)} onClose={onClose}>
-      <Form
-        schema={isLink ? linkSchema : imageSchema}
-        initialValues={initialValues}
-        onSubmit={onInsert}
-      >
+    <FormDialog
+      title={t(`editor.format.${kind}`)}
+      confirmLabel={t("editor.format.insert")}
+      schema={isLink ? linkSchema : imageSchema}
+      initialValues={initialValues}
+      onSubmit={onInsert}
+      onClose={onClose}
+    >
+      <InputField
+        name="label"
+        label={t(isLink ? "editor.format.linkText" : "fields.imageAlt")}
+        hint={!isLink && t("editor.hints.imageAlt")}
+      />
+      {isLink && (
         <InputField
-          name="label"
-          label={t(isLink ? "editor.format.linkText" : "fields.imageAlt")}
-          hint={!isLink && t("editor.hints.imageAlt")}
+          name="url"
+          label={t("editor.format.linkUrl")}
+          keyboard="url"
+          submitsOnEnter
         />
-        {isLink && (
-          <InputField
-            name="url"
-            label={t("editor.format.linkUrl")}
-            keyboard="url"
-            submitsOnEnter
-          />
-        )}
-        <Inline wrap>
-          <Button
-            grow
-            variant="tonal"
-            label={t("common.cancel")}
-            onPress={onClose}
-          />
-          <SubmitButton grow label={t("editor.format.insert")} />
-        </Inline>
-      </Form>
-    </Dialog>
+      )}
+    </FormDialog>
   );
 }

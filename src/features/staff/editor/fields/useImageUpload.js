@@ -2,10 +2,8 @@ import { useFormikContext } from "formik";
 import { useState } from "react";
 import { usePlatform } from "../../../../hooks/useServices.js";
 import { useUploadImageMutation } from "../../../../redux/editorApi.js";
-import {
-  pickFromGallery,
-  preparePhoto,
-} from "../../../../services/photoPicker.js";
+import { pickFromGallery } from "../../../../services/photoPicker.js";
+import { preparePhoto } from "../../../../services/preparePhoto.js";
 
 /**
  * `pickImage()` resolves to the stored URL of a picture from the device, or to
@@ -19,10 +17,10 @@ export function useImageUpload() {
 
   async function pickImage() {
     setError(null);
+    setStatus("uploading");
     try {
       const [uri] = await pickFromGallery(1);
       if (!uri) return undefined;
-      setStatus("uploading");
       return (await uploadImage(await preparePhoto(uri, platform)).unwrap())
         .imageUrl;
     } catch (thrown) {
