@@ -1,12 +1,15 @@
 import { defineConfig } from "@playwright/test";
-import { APP_URL, getChromiumOptions } from "./test/support/devBuild.js";
+import { BACKEND_INDEXES } from "./test/emulator/addresses.js";
+import { getChromiumOptions } from "./test/support/chromiumOptions.js";
+import { APP_URL } from "./test/support/devBuild.js";
 
 export default defineConfig({
   testDir: "test/journeys",
   outputDir: ".cache/journeys",
   globalSetup: "./test/journeys/support/globalSetup.js",
-  // Each test resets the one emulated project.
-  workers: 1,
+  // Each test resets its backend, so there is one worker per backend.
+  workers: BACKEND_INDEXES.length,
+  fullyParallel: true,
   // The Firestore emulator can drop a write that lands while a listener is starting.
   retries: 1,
   timeout: 90_000,

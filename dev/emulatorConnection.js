@@ -5,9 +5,9 @@ import {
   listFirestores,
 } from "../src/firebase/connection.js";
 import {
-  EMULATOR_PORTS,
   getFunctionsUrl,
   LOOPBACK_HOST,
+  PORTS,
   PROJECT_ID,
 } from "../test/emulator/addresses.js";
 
@@ -26,9 +26,9 @@ export function createEmulatorConnection({
   });
 
   for (const firestore of listFirestores(connection))
-    connectFirestoreEmulator(firestore, host, EMULATOR_PORTS.firestore);
+    connectFirestoreEmulator(firestore, host, PORTS.firestore);
   for (const { auth } of [connection.device, connection.staff]) {
-    connectAuthEmulator(auth, `http://${host}:${EMULATOR_PORTS.auth}`, {
+    connectAuthEmulator(auth, `http://${host}:${PORTS.auth}`, {
       disableWarnings: true,
     });
   }

@@ -1,6 +1,7 @@
 // `npm test` runs every suite; `npm test -- rules journeys` runs only those named.
 import "./emulator/environment.js";
 import { readdirSync } from "node:fs";
+import { BACKEND_INDEXES } from "./emulator/addresses.js";
 import { findChromium } from "./emulator/prerequisites.js";
 import { runProgram } from "./emulator/runProgram.js";
 import { runWithCleanup } from "./emulator/runWithCleanup.js";
@@ -22,15 +23,7 @@ function buildNodeCommand(...directoryNames) {
   ];
 }
 
-// These reset the one emulated project, so they run in this order, one at a time.
-const SERIAL_SUITES = {
-  functions: buildNodeCommand("functions", "faults"),
-  journeys: ["playwright", "test"],
-  indexes: buildNodeCommand("indexes"),
-};
-
-// These run beside the serial suites, at a lower priority. The rules tests use projects of their own.
-const BACKGROUND_SUITES = {
+const SUITE_COMMANDS = {
   unit: buildNodeCommand(
     "domain",
     "app",
@@ -39,13 +32,17 @@ const BACKGROUND_SUITES = {
     "scripts",
     "dev",
   ),
-  phone: ["jest"],
   rules: buildNodeCommand("rules"),
+  functions: buildNodeCommand("functions", "faults"),
+  phone: ["jest"],
+  journeys: ["playwright", "test"],
+  indexes: buildNodeCommand("indexes"),
   build: buildNodeCommand("build"),
 };
+const SUITE_NAMES = Object.keys(SUITE_COMMANDS);
 
-const SUITE_NAMES = Object.keys({ ...BACKGROUND_SUITES, ...SERIAL_SUITES });
-const EMULATOR_SUITE_NAMES = [...Object.keys(SERIAL_SUITES), "rules"];
+// These share the emulators, so they run in this order, one at a time.
+const EMULATOR_SUITE_NAMES = ["rules", "functions", "journeys", "indexes"];
 
 await runWithCleanup(async (onCleanup) => {
   const selectedNames =
@@ -60,12 +57,12 @@ await runWithCleanup(async (onCleanup) => {
 
   const emulatorStart =
     selectedNames.some((name) => EMULATOR_SUITE_NAMES.includes(name)) &&
-    startEmulators({ onCleanup });
+    startEmulators({ backendIndexes: BACKEND_INDEXES, onCleanup });
   const devExport = hasJourneys && exportDevBuild({ onCleanup });
   const results = [];
 
-  async function runSuites(suites, programOptions) {
-    for (const [name, command] of Object.entries(suites)) {
+  async function runSuites(names, programOptions) {
+    for (const name of names) {
       if (!selectedNames.includes(name)) continue;
       if (EMULATOR_SUITE_NAMES.includes(name)) await emulatorStart;
       if (name === "journeys") await devExport;
@@ -73,7 +70,11 @@ await runWithCleanup(async (onCleanup) => {
       console.log(`Running the ${name} suite…`);
       const startedAt = Date.now();
       const [{ status }] = await Promise.allSettled([
-        runProgram(command, { ...programOptions, onCleanup, output: "atExit" }),
+        runProgram(SUITE_COMMANDS[name], {
+          ...programOptions,
+          onCleanup,
+          output: "atExit",
+        }),
       ]);
       results.push({
         suite: name,
@@ -86,8 +87,9 @@ await runWithCleanup(async (onCleanup) => {
   await Promise.all([
     emulatorStart,
     devExport,
-    runSuites(SERIAL_SUITES),
-    runSuites(BACKGROUND_SUITES, { isLowPriority: true }),
+    runSuites(EMULATOR_SUITE_NAMES),
+    runSuites(["unit", "phone"], { isLowPriority: true }),
+    runSuites(["build"], { isLowPriority: true }),
   ]);
   console.table(results);
   if (results.some(({ hasPassed }) => !hasPassed))

@@ -4,7 +4,7 @@ import { CONTENT_TYPES } from "../../domain/content/types.js";
 import { storeContentImage } from "../../functions/src/images/contentImages.js";
 import { firestore } from "../../functions/src/common/admin.js";
 import { addStaffMember } from "../../scripts/staff/accounts.js";
-import { LOOPBACK_HOST, STAND_IN_PORT } from "../../test/emulator/addresses.js";
+import { LOOPBACK_HOST, PORTS } from "../../test/emulator/addresses.js";
 import { STAFF_LOGINS } from "../logins.js";
 import {
   buildSampleContent,
@@ -59,7 +59,7 @@ export async function loadSamples({ staffIds, publicHost = LOOPBACK_HOST }) {
     now,
     getImageUrl: (name) => imageUrls[name],
     getMagazineUrl: (number) =>
-      `http://${publicHost}:${STAND_IN_PORT}/magazine/${number}`,
+      `http://${publicHost}:${PORTS.standIn}/magazine/${number}`,
   });
   await writeContent(content, staffIds);
 

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import http from "node:http";
 import { HOUR_MS } from "../../domain/townTime.js";
-import { LOOPBACK_HOST, STAND_IN_PORT } from "../../test/emulator/addresses.js";
+import { LOOPBACK_HOST, PORTS } from "../../test/emulator/addresses.js";
 import { checkPortsAreFree } from "../../test/emulator/prerequisites.js";
 import { renderMagazineIssue } from "../samples/index.js";
 import { buildForecast } from "./buildForecast.js";
@@ -27,8 +27,8 @@ async function handleRequest(request, response) {
 
 /** Stands in for the weather provider and for the site that hosts the magazine. */
 export async function startStandInServer({ host = LOOPBACK_HOST, onCleanup }) {
-  await checkPortsAreFree([STAND_IN_PORT]);
-  const server = http.createServer(handleRequest).listen(STAND_IN_PORT, host);
+  await checkPortsAreFree([PORTS.standIn]);
+  const server = http.createServer(handleRequest).listen(PORTS.standIn, host);
   onCleanup(() => server.close().closeAllConnections());
   await once(server, "listening");
 }

@@ -1,58 +1,24 @@
-import "./environment.js";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import fs from "node:fs";
 import path from "node:path";
 import readline from "node:readline";
-import deployConfig from "../../firebase.json" with { type: "json" };
+import { ROOT_DIRECTORY } from "../../config/paths.js";
 import { buildFunctions } from "../../scripts/buildFunctions.js";
 import {
-  EMULATOR_PORTS,
+  BACKEND_INDEX,
+  getBackendPorts,
   LOOPBACK_HOST,
   PROJECT_ID,
-  STAND_IN_WEATHER_URL,
 } from "./addresses.js";
+import { buildEmulatorVariables } from "./environment.js";
 import { checkEmulatorPrograms, checkPortsAreFree } from "./prerequisites.js";
+import { writeEmulatorConfig } from "./writeEmulatorConfig.js";
 
-const ROOT_DIRECTORY = path.join(import.meta.dirname, "../..");
-const WORK_DIRECTORY = path.join(ROOT_DIRECTORY, ".cache/emulator");
-const LOG_PATH = path.join(WORK_DIRECTORY, "emulators.log");
-
-function writeWorkFile(relativePath, value) {
-  const filePath = path.join(WORK_DIRECTORY, relativePath);
-  fs.mkdirSync(path.dirname(filePath), { recursive: true });
-  fs.writeFileSync(filePath, JSON.stringify(value));
-}
-
-// The configuration is generated because the CLI refuses a rules path that contains "../".
-function writeConfiguration(host) {
-  const { firestoreWebsocket, ...ports } = EMULATOR_PORTS;
-  const emulators = Object.fromEntries(
-    Object.entries(ports).map(([name, port]) => [name, { host, port }]),
-  );
-  emulators.firestore.websocketPort = firestoreWebsocket;
-
-  writeWorkFile("firebase.json", {
-    firestore: {
-      rules: path.join(ROOT_DIRECTORY, deployConfig.firestore.rules),
-    },
-    functions: { ...deployConfig.functions, source: "../../functions" },
-    emulators: {
-      ...emulators,
-      ui: { enabled: false },
-      singleProjectMode: false,
-    },
-  });
-  // A recent `motd.fetched` stops the CLI from requesting its message of the day.
-  writeWorkFile("configstore/firebase-tools.json", {
-    motd: { fetched: Date.now() },
-  });
-}
-
-function waitUntilReady(child) {
+function waitUntilReady(child, logPath) {
   return new Promise((resolve, reject) => {
     const fail = () =>
-      reject(new Error(`The emulators did not start: see ${LOG_PATH}.`));
+      reject(new Error(`The emulators did not start: see ${logPath}.`));
     child.once("exit", fail);
     readline.createInterface(child.stdout).on("line", (line) => {
       if (line.includes("Failed to load function definition")) fail();
@@ -61,16 +27,17 @@ function waitUntilReady(child) {
   });
 }
 
-/** Starts Auth, Firestore and Functions on `host`, and passes their shutdown to `onCleanup`. */
-export async function startEmulators({
-  host = LOOPBACK_HOST,
-  weatherUrl = STAND_IN_WEATHER_URL,
-  onCleanup,
-}) {
-  checkEmulatorPrograms();
-  await checkPortsAreFree(Object.values(EMULATOR_PORTS));
-  await buildFunctions();
-  writeConfiguration(host);
+async function startBackend(
+  backendIndex,
+  { host = LOOPBACK_HOST, weatherUrl, onCleanup },
+) {
+  const { standIn: standInPort, ...ports } = getBackendPorts(backendIndex);
+  const directory = path.join(
+    ROOT_DIRECTORY,
+    `.cache/emulator-${backendIndex}`,
+  );
+  await checkPortsAreFree(Object.values(ports));
+  writeEmulatorConfig(directory, { host, ports });
 
   const child = spawn(
     "firebase",
@@ -82,14 +49,16 @@ export async function startEmulators({
       PROJECT_ID,
     ],
     {
-      cwd: WORK_DIRECTORY,
+      cwd: directory,
       // In its own process group the CLI gets exactly one SIGINT; a second would orphan Java.
       detached: true,
       stdio: ["ignore", "pipe", "pipe"],
       env: {
         ...process.env,
-        WEATHER_URL: weatherUrl,
-        XDG_CONFIG_HOME: WORK_DIRECTORY,
+        ...buildEmulatorVariables(ports),
+        WEATHER_URL:
+          weatherUrl ?? `http://${LOOPBACK_HOST}:${standInPort}/forecast`,
+        XDG_CONFIG_HOME: directory,
         // Four workers expose races; the default of fifty exhausts a laptop.
         FUNCTIONS_EMULATOR_PARALLEL: "4",
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
@@ -103,8 +72,21 @@ export async function startEmulators({
     await exit;
   });
 
-  const log = fs.createWriteStream(LOG_PATH);
+  const logPath = path.join(directory, "emulators.log");
+  const log = fs.createWriteStream(logPath);
   child.stdout.pipe(log, { end: false });
   child.stderr.pipe(log, { end: false });
-  await waitUntilReady(child);
+  await waitUntilReady(child, logPath);
+}
+
+/** Starts Auth, Firestore and Functions on `host` for each of `backendIndexes`, and passes their shutdown to `onCleanup`. */
+export async function startEmulators({
+  backendIndexes = [BACKEND_INDEX],
+  ...options
+}) {
+  checkEmulatorPrograms();
+  await buildFunctions();
+  await Promise.all(
+    backendIndexes.map((backendIndex) => startBackend(backendIndex, options)),
+  );
 }

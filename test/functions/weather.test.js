@@ -8,7 +8,7 @@ import { HOUR_MS, MINUTE_MS } from "../../domain/townTime.js";
 import {
   getFunctionsUrl,
   LOOPBACK_HOST,
-  STAND_IN_PORT,
+  PORTS,
 } from "../emulator/addresses.js";
 import { firestore, resetBackend } from "../support/backend.js";
 
@@ -19,7 +19,7 @@ const provider = http.createServer((request, response) => {
   providerRequests.push(request);
   answerRequest(response);
 });
-await once(provider.listen(STAND_IN_PORT, LOOPBACK_HOST), "listening");
+await once(provider.listen(PORTS.standIn, LOOPBACK_HOST), "listening");
 after(() => provider.close().closeAllConnections());
 
 function sendForecast(response, headers) {

@@ -3,8 +3,12 @@
 import { test } from "node:test";
 import { expect } from "expect";
 import declared from "../../firestore.indexes.json" with { type: "json" };
-import { PROJECT_ID } from "../emulator/addresses.js";
-import { FIRESTORE_ADMIN_URL } from "../support/backend.js";
+import {
+  BACKEND_INDEXES,
+  getBackendPorts,
+  LOOPBACK_HOST,
+  PROJECT_ID,
+} from "../emulator/addresses.js";
 import { runFilterCombinations } from "./runFilterCombinations.js";
 
 function describeIndex(collectionGroup, fields) {
@@ -17,13 +21,19 @@ function describeIndex(collectionGroup, fields) {
   return `${collectionGroup}: ${fieldNames.join(", ")}`;
 }
 
+async function fetchIndexUsage(backendIndex) {
+  const origin = `http://${LOOPBACK_HOST}:${getBackendPorts(backendIndex).firestore}`;
+  const response = await fetch(
+    `${origin}/emulator/v1/projects/${PROJECT_ID}:indexUsage?database=projects/${PROJECT_ID}/databases/(default)`,
+  );
+  return (await response.json()).reports ?? [];
+}
+
 test("firestore.indexes.json declares every composite index that a query used", async () => {
   await runFilterCombinations();
-  const response = await fetch(
-    `${FIRESTORE_ADMIN_URL}:indexUsage?database=projects/${PROJECT_ID}/databases/(default)`,
-  );
-  const { reports } = await response.json();
-
+  const reports = (
+    await Promise.all(BACKEND_INDEXES.map(fetchIndexUsage))
+  ).flat();
   const usedIndexes = reports.map(({ index }) =>
     describeIndex(/collectionGroups\/(\w+)/.exec(index.name)[1], index.fields),
   );

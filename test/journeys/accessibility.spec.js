@@ -125,26 +125,28 @@ async function checkScreens(device, screens) {
 
 test.use({ hasStandInServer: true });
 
-test("every screen and dialog passes axe in both themes, and fits with text at 200%", async ({
-  createDevice,
-}) => {
-  test.setTimeout(900_000);
-  await loadSamples({ staffIds: await createStaffLogins() });
-  await callFunction(
-    await createStaff(["editor"]),
-    "sendAlert",
-    buildAlertInput({ topicKey: "emergency" }),
-  );
-  const createSizedDevice = (viewport) =>
-    createDevice({ viewport, permissions: ["geolocation"] });
-
-  await Promise.all([
-    checkScreens(await createSizedDevice(NARROW_VIEWPORT), RESIDENT_SCREENS),
-    checkScreens(await createSizedDevice(NARROW_VIEWPORT), STAFF_SCREENS),
-    checkScreens(await createSizedDevice(NARROW_VIEWPORT), STATES),
-    checkScreens(await createSizedDevice(DESK_VIEWPORT), DESK_SCREENS),
-  ]);
-});
+for (const [name, screens, viewport] of [
+  ["every resident screen", RESIDENT_SCREENS, NARROW_VIEWPORT],
+  ["every staff screen", STAFF_SCREENS, NARROW_VIEWPORT],
+  ["every dialog", STATES, NARROW_VIEWPORT],
+  ["the desk layout", DESK_SCREENS, DESK_VIEWPORT],
+]) {
+  test(`${name} passes axe in both themes, and fits with text at 200%`, async ({
+    createDevice,
+  }) => {
+    test.setTimeout(600_000);
+    await loadSamples({ staffIds: await createStaffLogins() });
+    await callFunction(
+      await createStaff(["editor"]),
+      "sendAlert",
+      buildAlertInput({ topicKey: "emergency" }),
+    );
+    await checkScreens(
+      await createDevice({ viewport, permissions: ["geolocation"] }),
+      screens,
+    );
+  });
+}
 
 test("the sign-in form passes axe with its errors and the offline banner", async ({
   resident,

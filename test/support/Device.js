@@ -1,8 +1,8 @@
 import { town } from "../../domain/town.js";
-import { EMULATOR_PORTS } from "../emulator/addresses.js";
+import { BACKEND_INDEX, PORTS } from "../emulator/addresses.js";
 import { APP_URL } from "./devBuild.js";
 
-const { auth, firestore, functions } = EMULATOR_PORTS;
+const { auth, firestore, functions } = PORTS;
 export const BACKEND_URL_PATTERN = new RegExp(
   `:(${auth}|${firestore}|${functions})/`,
 );
@@ -42,6 +42,7 @@ export class Device {
       storageState: language ? buildStorageState(language) : undefined,
       ...contextOptions,
     });
+    await context.addInitScript(`globalThis.backendIndex = ${BACKEND_INDEX}`);
     return new Device(context, await context.newPage());
   }
 

@@ -4,23 +4,12 @@ import http from "node:http";
 import path from "node:path";
 import sirv from "sirv";
 import { APP_PORT, LOOPBACK_HOST } from "../emulator/addresses.js";
-import { checkPortsAreFree, findChromium } from "../emulator/prerequisites.js";
+import { checkPortsAreFree } from "../emulator/prerequisites.js";
 import { runProgram } from "../emulator/runProgram.js";
 
 const DEV_DIRECTORY = path.join(import.meta.dirname, "../../dev");
 
 export const APP_URL = `http://${LOOPBACK_HOST}:${APP_PORT}`;
-
-export function getChromiumOptions() {
-  return {
-    executablePath: findChromium(),
-    // No host name resolves, so the browser cannot reach beyond this machine.
-    args: [
-      "--disable-quic",
-      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
-    ],
-  };
-}
 
 /** Exports the dev entry for the browser into dev/dist, optimised like a release. */
 export function exportDevBuild(programOptions) {

@@ -1,6 +1,12 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import { createRequire } from "node:module";
 
-const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
+const AXE_PATH = createRequire(import.meta.url).resolve("axe-core/axe.min.js");
+// Only the colours differ between the themes.
+const AXE_RULES = {
+  dark: ["color-contrast"],
+  light: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"],
+};
+
 export const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 function waitForIdleRendering(page) {
@@ -19,18 +25,14 @@ function waitForIdleRendering(page) {
 /** Returns the WCAG 2.1 AA violations of the current screen, in both themes. */
 export async function findAxeViolations(page) {
   const descriptions = [];
-  for (const colorScheme of ["dark", "light"]) {
+  await page.addScriptTag({ path: AXE_PATH });
+  for (const [colorScheme, runOnly] of Object.entries(AXE_RULES)) {
     await page.emulateMedia({ colorScheme });
     await waitForIdleRendering(page);
-    const axe = new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ iframes: false });
-    // Only the colours differ between the themes.
-    const { violations } = await (
-      colorScheme === "dark"
-        ? axe.withRules("color-contrast")
-        : axe.withTags(WCAG_TAGS)
-    ).analyze();
+    const violations = await page.evaluate(
+      async (options) => (await window.axe.run(options)).violations,
+      { runOnly, iframes: false, resultTypes: ["violations"] },
+    );
     descriptions.push(
       ...violations.map(
         ({ id, nodes }) => `${colorScheme} ${id}: ${nodes[0].html}`,
