@@ -1,9 +1,10 @@
+import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { getIconPath } from "../src/theme/iconPath.js";
 import { useColors } from "../src/theme/index.js";
 
 /** Draws a decorative Material Design icon. `icon` is a module of @iconify-icons/mdi, so only those used are bundled. */
-export function Icon({ icon, size = 22, color = "muted" }) {
+export const Icon = memo(function Icon({ icon, size = 22, color = "muted" }) {
   const colors = useColors();
   return (
     <Svg
@@ -16,4 +17,4 @@ export function Icon({ icon, size = 22, color = "muted" }) {
       <Path d={getIconPath(icon)} fill={colors[color]} />
     </Svg>
   );
-}
+});

@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii, sizes, useColors } from "../src/theme/index.js";
 import { Icon } from "./Icon.js";
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = "accent",
   size = sizes.iconTile,
@@ -21,7 +22,7 @@ export function IconTile({
       <Icon icon={icon} size={Math.round(size * 0.52)} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", justifyContent: "center" },

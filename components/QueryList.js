@@ -27,9 +27,9 @@ export function QueryList({
   const { List } = usePlatform();
   return (
     <List
+      keyExtractor={(item) => item.id}
       {...listProps}
       data={items}
-      keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <ListCell>{renderItem(item, index)}</ListCell>
       )}

@@ -1,5 +1,6 @@
-import { Text } from "react-native";
-import { textStyles, useColors } from "../src/theme/index.js";
+import { StyleSheet, Text } from "react-native";
+import { mapValues } from "../domain/objects.js";
+import { createThemedStyles, textStyles } from "../src/theme/index.js";
 
 const DEFAULT_COLORS = { body: "body", caption: "muted", small: "muted" };
 
@@ -12,21 +13,27 @@ export function Typography({
   style,
   ...textProps
 }) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...(level && { role: "heading", "aria-level": level })}
       {...textProps}
       style={[
-        textStyles[variant],
-        {
-          color: colors[color ?? DEFAULT_COLORS[variant] ?? "title"],
-          flexShrink: 1,
-          minWidth: 0,
-        },
-        isCentered && { textAlign: "center" },
+        styles.text,
+        variantStyles[variant],
+        colorStyles[color ?? DEFAULT_COLORS[variant] ?? "title"],
+        isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0 },
+  centered: { textAlign: "center" },
+});
+const variantStyles = StyleSheet.create(textStyles);
+const useColorStyles = createThemedStyles((colors) =>
+  mapValues(colors, (color) => ({ color })),
+);

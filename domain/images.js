@@ -5,6 +5,7 @@ import {
   buildPatternSchema,
   uuidSchema,
 } from "./fieldSchemas.js";
+import { mapValues } from "./objects.js";
 import { array, object } from "./validation.js";
 
 export const PHOTO_LONG_EDGE_PX = 1600;
@@ -52,10 +53,5 @@ export function removeImages(fields, imageIds = []) {
       imageUrls.includes(url) ? "" : markup,
     );
   }
-  return Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [
-      name,
-      removeFromValue(value),
-    ]),
-  );
+  return mapValues(fields, removeFromValue);
 }

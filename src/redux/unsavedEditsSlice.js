@@ -2,6 +2,7 @@
 // a session's end but not a sign-out, and are the only staff data on the device.
 import { createSlice } from "@reduxjs/toolkit";
 import { createTransform } from "redux-persist";
+import { mapValues } from "../../domain/objects.js";
 
 export const unsavedEditsSlice = createSlice({
   name: "unsavedEdits",
@@ -37,13 +38,7 @@ function omitReportForms(forms) {
 
 /** Keeps replies and notes in memory only, because they can concern a resident. */
 export const reportFormsTransform = createTransform(
-  (byStaffId) =>
-    Object.fromEntries(
-      Object.entries(byStaffId).map(([staffId, forms]) => [
-        staffId,
-        omitReportForms(forms),
-      ]),
-    ),
+  (byStaffId) => mapValues(byStaffId, omitReportForms),
   null,
   { whitelist: ["byStaffId"] },
 );

@@ -1,11 +1,11 @@
 import { describe, test } from "node:test";
 import { expect } from "expect";
 import {
-  buildGuideIndex,
+  sortByName,
   searchGuide,
 } from "../../src/features/guide/searchGuide.js";
 
-const index = buildGuideIndex([
+const index = sortByName([
   { name: "L’Église Saint-Martin", category: "place" },
   { name: "Cœur de ville", category: "association", address: "3 rue Foch" },
   { name: "Mairie annexe", category: "service" },

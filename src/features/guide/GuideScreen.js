@@ -1,64 +1,58 @@
-import mdiAccountGroupOutline from "@iconify-icons/mdi/account-group-outline.js";
 import mdiBookOpenVariantOutline from "@iconify-icons/mdi/book-open-variant-outline.js";
-import mdiMapMarkerOutline from "@iconify-icons/mdi/map-marker-outline.js";
-import mdiTownHall from "@iconify-icons/mdi/town-hall.js";
-import { useMemo, useState } from "react";
+import { memo, useState } from "react";
 import { ChipFilter } from "../../../components/Chips.js";
 import { EmptyCard, NoMatchCard } from "../../../components/EmptyCard.js";
-import { ListItemCard } from "../../../components/Menu.js";
 import { Page } from "../../../components/Page.js";
 import { QueryList } from "../../../components/QueryList.js";
 import { SearchBox } from "../../../components/SearchBox.js";
-import { SectionHeading } from "../../../components/SectionHeading.js";
 import { useRefresh } from "../../../components/useRefresh.js";
 import { GUIDE_CATEGORIES } from "../../../domain/content/schemas.js";
 import { useLocale } from "../../i18n/useLocale.js";
 import { useGetCollectionQuery } from "../../redux/contentApi.js";
-import { buildGuideIndex, searchGuide } from "./searchGuide.js";
+import { GuideRow } from "./GuideRow.js";
+import { useGuideSearch } from "./useGuideSearch.js";
 
-const CATEGORY_ICONS = {
-  service: mdiTownHall,
-  association: mdiAccountGroupOutline,
-  place: mdiMapMarkerOutline,
-};
-
-export function GuideScreen({ navigation }) {
+const CategoryFilter = memo(function CategoryFilter({ value, onChange }) {
   const { t, listOptions } = useLocale();
+  return (
+    <ChipFilter
+      label={t("common.category")}
+      allLabel={t("common.all")}
+      options={listOptions(GUIDE_CATEGORIES, "guide.groups")}
+      value={value}
+      onChange={onChange}
+    />
+  );
+});
+
+// Rows hold no state, so a keystroke can change their text instead of mounting new ones.
+function getRowKey(_entry, index) {
+  return String(index);
+}
+
+export function GuideScreen() {
+  const { t } = useLocale();
   const query = useGetCollectionQuery("guide");
   const { refreshButton, refreshControl } = useRefresh(query.refetch);
   const [searchText, setSearchText] = useState("");
   const [category, setCategory] = useState(null);
 
-  const index = useMemo(
-    () => buildGuideIndex(query.currentData ?? []),
-    [query.currentData],
-  );
-  const entries = searchGuide(index, searchText).filter(
+  const entries = useGuideSearch(query.currentData, searchText).filter(
     (entry) => !category || entry.category === category,
   );
-
-  function renderEntry(entry, entryIndex) {
-    return (
-      <>
-        {entry.category !== entries[entryIndex - 1]?.category && (
-          <SectionHeading title={t(`guide.groups.${entry.category}`)} />
-        )}
-        <ListItemCard
-          icon={CATEGORY_ICONS[entry.category]}
-          title={entry.name}
-          subtitle={entry.address}
-          onPress={() => navigation.navigate("GuideEntry", { id: entry.id })}
-        />
-      </>
-    );
-  }
 
   return (
     <Page title={t("guide.title")} actions={refreshButton}>
       <QueryList
         query={query}
         items={entries}
-        renderItem={renderEntry}
+        keyExtractor={getRowKey}
+        renderItem={(entry, index) => (
+          <GuideRow
+            entry={entry}
+            startsCategory={entry.category !== entries[index - 1]?.category}
+          />
+        )}
         refreshControl={refreshControl}
         header={
           <>
@@ -67,17 +61,11 @@ export function GuideScreen({ navigation }) {
 
               onChange={setSearchText}
             />
-            <ChipFilter
-              label={t("common.category")}
-              allLabel={t("common.all")}
-              options={listOptions(GUIDE_CATEGORIES, "guide.groups")}
-              value={category}
-              onChange={setCategory}
-            />
+            <CategoryFilter value={category} onChange={setCategory} />
           </>
         }
         emptyState={
-          index.length === 0 ? (
+          query.currentData?.length === 0 ? (
             <EmptyCard
               icon={mdiBookOpenVariantOutline}
               title={t("guide.empty.title")}

@@ -1,46 +1,52 @@
 import { GUIDE_CATEGORIES } from "../../../domain/content/schemas.js";
-import {
-  foldText,
-  matchesTerms,
-  splitSearchTerms,
-} from "../../../domain/search.js";
+import { foldText, splitSearchTerms } from "../../../domain/search.js";
 
 const LINK_TARGETS = /\]\([^()\s]*\)/g;
 const ELIDED_ARTICLES = /(^|\s)[ld]['’](?=\S)/gi;
 
-function compareEntries(a, b) {
-  const categoryOrder =
-    GUIDE_CATEGORIES.indexOf(a.entry.category) -
-    GUIDE_CATEGORIES.indexOf(b.entry.category);
-  return categoryOrder || (a.sortKey < b.sortKey ? -1 : 1);
+// Folding 2,000 entries takes several frames, so each is folded once, when first needed.
+const foldedTexts = new WeakMap();
+
+/** Returns the `{name, details}` that a search scans. A space precedes every word. */
+export function foldEntry(entry) {
+  if (!foldedTexts.has(entry)) {
+    // The second form finds "L’Église" when it is typed "leglise".
+    const names = `${entry.name} ${entry.name.replace(/['’-]/g, "")}`;
+    const description = entry.description?.replace(LINK_TARGETS, " ") ?? "";
+    foldedTexts.set(entry, {
+      name: ` ${foldText(names)}`,
+      details: ` ${foldText(`${description} ${entry.address ?? ""}`)}`,
+    });
+  }
+  return foldedTexts.get(entry);
 }
 
-/** Folds and sorts `entries` once, so that a keystroke only scans strings. */
-export function buildGuideIndex(entries) {
+export function sortByName(entries) {
   return entries
-    .map((entry) => ({
-      entry,
-      sortKey: foldText(entry.name),
-      // The second form finds "L’Église" when it is typed "leglise".
-      name: foldText(`${entry.name} ${entry.name.replace(/['’-]/g, "")}`),
-      details: foldText(
-        `${entry.description?.replace(LINK_TARGETS, " ") ?? ""} ${entry.address ?? ""}`,
-      ),
-    }))
-    .sort(compareEntries);
+    .map((entry) => ({ entry, sortKey: foldText(entry.name) }))
+    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
+    .map(({ entry }) => entry);
+}
+
+function findMatches(entries, terms) {
+  const wordStarts = terms.map((term) => ` ${term}`);
+  const nameMatches = [];
+  const detailMatches = [];
+  for (const entry of entries) {
+    const { name, details } = foldEntry(entry);
+    const missingWords = wordStarts.filter((word) => !name.includes(word));
+    if (missingWords.length === 0) nameMatches.push(entry);
+    else if (missingWords.every((word) => details.includes(word)))
+      detailMatches.push(entry);
+  }
+  return nameMatches.concat(detailMatches);
 }
 
 /** Returns the entries that have every word of `searchText`, by category, with name matches first. */
-export function searchGuide(index, searchText) {
+export function searchGuide(sortedEntries, searchText) {
   const terms = splitSearchTerms(searchText.replace(ELIDED_ARTICLES, " "));
-  const nameMatches = [];
-  const detailMatches = [];
-  for (const { entry, name, details } of index) {
-    const remainingTerms = terms.filter((term) => !matchesTerms(name, [term]));
-    if (remainingTerms.length === 0) nameMatches.push(entry);
-    else if (matchesTerms(details, remainingTerms)) detailMatches.push(entry);
-  }
-  const matches = [...nameMatches, ...detailMatches];
+  const matches =
+    terms.length > 0 ? findMatches(sortedEntries, terms) : sortedEntries;
   return GUIDE_CATEGORIES.flatMap((category) =>
     matches.filter((entry) => entry.category === category),
   );

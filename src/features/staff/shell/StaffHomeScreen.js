@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { Fragment } from "react";
 import { useSelector } from "react-redux";
 import { HeroCard } from "../../../../components/Card.js";
@@ -8,34 +7,11 @@ import { ScrollColumn } from "../../../../components/ScrollColumn.js";
 import { SectionHeading } from "../../../../components/SectionHeading.js";
 import { Typography } from "../../../../components/Typography.js";
 import { useLocale } from "../../../i18n/useLocale.js";
-import { useGetReportCountQuery } from "../../../redux/handlerApi.js";
 import { selectStaffMember } from "../../../redux/staffSessionSlice.js";
 import { SignOutButton } from "../session/SignOutButton.js";
-import { CountTiles } from "./CountTiles.js";
+import { OpenReportCounts } from "./OpenReportCounts.js";
 import { StaffPage } from "./StaffPage.js";
 import { listRoleSections } from "./staffSections.js";
-
-function OpenReportCounts() {
-  const { t } = useLocale();
-  // Skipping while another screen is on top makes the counts load again on return.
-  const options = { skip: !useIsFocused(), refetchOnMountOrArgChange: true };
-  const receivedCount = useGetReportCountQuery(
-    { status: "received" },
-    options,
-  ).data;
-  const inProgressCount = useGetReportCountQuery(
-    { status: "in_progress" },
-    options,
-  ).data;
-  return (
-    <CountTiles
-      tiles={[
-        { label: t("staff.newReports"), count: receivedCount },
-        { label: t("staff.reportsInProgress"), count: inProgressCount },
-      ]}
-    />
-  );
-}
 
 export function StaffHomeScreen({ navigation }) {
   const { t } = useLocale();
