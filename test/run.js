@@ -7,6 +7,7 @@ import { runProgram } from "./emulator/runProgram.js";
 import { runWithCleanup } from "./emulator/runWithCleanup.js";
 import { startEmulators } from "./emulator/startEmulators.js";
 import { exportDevBuild } from "./support/devBuild.js";
+import { readSelectedNames } from "./support/readSelectedNames.js";
 
 function buildNodeCommand(...directoryNames) {
   const files = directoryNames.flatMap((name) =>
@@ -39,19 +40,12 @@ const SUITE_COMMANDS = {
   indexes: buildNodeCommand("indexes"),
   build: buildNodeCommand("build"),
 };
-const SUITE_NAMES = Object.keys(SUITE_COMMANDS);
 
 // These share the emulators, so they run in this order, one at a time.
 const EMULATOR_SUITE_NAMES = ["rules", "functions", "journeys", "indexes"];
 
 await runWithCleanup(async (onCleanup) => {
-  const selectedNames =
-    process.argv.length > 2 ? process.argv.slice(2) : SUITE_NAMES;
-  const unknownName = selectedNames.find((name) => !SUITE_NAMES.includes(name));
-  if (unknownName)
-    throw new Error(
-      `Unknown suite "${unknownName}": expected ${SUITE_NAMES.join(", ")}.`,
-    );
+  const selectedNames = readSelectedNames(Object.keys(SUITE_COMMANDS));
   const hasJourneys = selectedNames.includes("journeys");
   if (hasJourneys) findChromium();
 
