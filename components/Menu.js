@@ -1,7 +1,8 @@
 import mdiChevronRight from "@iconify-icons/mdi/chevron-right.js";
 import { Children, Fragment } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
+import { useHasLargeText } from "../src/hooks/useHasLargeText.js";
 import { spacing } from "../src/theme/index.js";
 import { Card } from "./Card.js";
 import { Icon } from "./Icon.js";
@@ -9,8 +10,6 @@ import { IconTile } from "./IconTile.js";
 import { Stack } from "./Layout.js";
 import { Touchable } from "./Touchable.js";
 import { Typography } from "./Typography.js";
-
-const LARGE_FONT_SCALE = 1.6;
 
 /** One card whose children are separated by dividers. */
 export function MenuGroup({ children, ...cardProps }) {
@@ -37,13 +36,13 @@ export function MenuItem({
   children,
   ...containerProps
 }) {
-  // Very large text needs the decorative tile's width, or its words break.
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container {...containerProps} style={styles.item}>
-      {icon ? !hasLargeText && <IconTile icon={icon} tone={tone} /> : leading}
+      {!hasLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Stack fill style={styles.text}>
+        {hasLargeText && !icon && leading}
         <Typography variant="strong">{title}</Typography>
         {subtitle ? (
           <Typography variant="caption">{subtitle}</Typography>

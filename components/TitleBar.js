@@ -19,7 +19,8 @@ export function TitleBar({ title, navigationButton, logo, actions, isWide }) {
       <Typography
         variant={navigationButton ? "title" : "display"}
         level={1}
-        maxFontSizeMultiplier={1.3}
+        // The bar does not scroll, so both variants stop at 26 px.
+        maxFontSizeMultiplier={navigationButton ? 1.3 : 1}
         style={styles.title}
       >
         {title}

@@ -32,7 +32,10 @@ const ROUTE_CASES = {
   More: { text: t("alerts.settings.title") },
   NewsList: { text: article.title },
   NewsArticle: { id: article.id, text: "Le marché revient sous la halle." },
-  Event: { id: concert.id, text: "Mercredi 15 septembre 2027, 20:30 – 22:00" },
+  Event: {
+    id: concert.id,
+    text: "Mercredi 15 septembre 2027, de 20:30 à 22:00",
+  },
   GuideEntry: { id: guideEntry.id, text: guideEntry.description },
   Confirmation: { id: report.id, text: report.reference },
   OwnReports: {

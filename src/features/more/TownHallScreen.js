@@ -13,7 +13,7 @@ export function TownHallScreen() {
   return (
     <Page title={t("townHall.title")}>
       <ScrollColumn>
-        <Inline>
+        <Inline wrap>
           <Crest />
           <Typography variant="display" level={2}>
             {name}

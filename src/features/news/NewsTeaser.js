@@ -7,6 +7,7 @@ import { Inline, Stack } from "../../../components/Layout.js";
 import { TownImage } from "../../../components/media/TownImage.js";
 import { Typography } from "../../../components/Typography.js";
 import { findLabel, town } from "../../../domain/town.js";
+import { useHasLargeText } from "../../hooks/useHasLargeText.js";
 import { useLocale } from "../../i18n/useLocale.js";
 import { radii, spacing } from "../../theme/index.js";
 
@@ -16,6 +17,7 @@ const THUMBNAIL_SIZE = 88;
 export function NewsTeaser({ item, isLead }) {
   const { language, formatInstant } = useLocale();
   const navigation = useNavigation();
+  const Content = useHasLargeText() ? Stack : Inline;
   const hasBanner = Boolean(isLead && item.imageUrl);
   const thumbnail = item.imageUrl ? (
     <TownImage imageUrl={item.imageUrl} style={styles.thumbnail} />
@@ -31,9 +33,9 @@ export function NewsTeaser({ item, isLead }) {
       {hasBanner && (
         <TownImage imageUrl={item.imageUrl} size="full" style={styles.banner} />
       )}
-      <Inline gap="md" style={styles.content}>
+      <Content gap="md" style={styles.content}>
         {!hasBanner && thumbnail}
-        <Stack fill gap="xs">
+        <Stack gap="xs" style={styles.text}>
           <Typography variant="small" color="accent">
             {findLabel(town.newsCategories, item.category, language)}
           </Typography>
@@ -44,7 +46,7 @@ export function NewsTeaser({ item, isLead }) {
             {formatInstant(item.publishedAt, "date")}
           </Typography>
         </Stack>
-      </Inline>
+      </Content>
     </Card>
   );
 }
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     height: THUMBNAIL_SIZE,
     borderRadius: radii.button,
   },
+  text: { flexShrink: 1 },
   content: { padding: spacing.md },
 });

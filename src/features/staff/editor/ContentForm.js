@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { Button } from "../../../../components/Button.js";
 import { Card } from "../../../../components/Card.js";
 import { FullScreenDialog } from "../../../../components/dialogs/FullScreenDialog.js";
-import { Inline } from "../../../../components/Layout.js";
+import { Inline, Stack } from "../../../../components/Layout.js";
 import { ErrorNotice, Notice } from "../../../../components/Notice.js";
 import { Pill } from "../../../../components/Pill.js";
 import { ScrollColumn } from "../../../../components/ScrollColumn.js";
@@ -70,13 +70,12 @@ export function ContentForm({ contentType, item, isDeleted }) {
   return (
     <FormikProvider value={editor.form}>
       <ScrollColumn>
-        <Inline>
-          <Inline fill wrap gap="xs">
-            <ContentStatusTag status={status} />
-            {editor.hasEdits && (
-              <Pill tone="warning" label={t("editor.unsaved")} />
-            )}
-          </Inline>
+        <Inline wrap gap="xs">
+          <ContentStatusTag status={status} />
+          {editor.hasEdits && (
+            <Pill tone="warning" label={t("editor.unsaved")} />
+          )}{" "}
+          <Stack fill />{" "}
           <Button
             variant="text"
             icon={mdiEyeOutline}

@@ -1,5 +1,6 @@
 import { Inline, Stack } from "../../../../components/Layout.js";
 import { Typography } from "../../../../components/Typography.js";
+import { useHasLargeText } from "../../../hooks/useHasLargeText.js";
 import { useLocale } from "../../../i18n/useLocale.js";
 import { createThemedStyles, radii, spacing } from "../../../theme/index.js";
 
@@ -7,10 +8,16 @@ import { createThemedStyles, radii, spacing } from "../../../theme/index.js";
 export function CountTiles({ tiles }) {
   const { language } = useLocale();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Inline wrap style={styles.tiles}>
       {tiles.map(({ label, count }) => (
-        <Stack key={label} accessible gap="none" style={styles.tile}>
+        <Stack
+          key={label}
+          accessible
+          gap="none"
+          style={[styles.tile, hasLargeText && styles.wideTile]}
+        >
           <Typography variant="display" color="onHero">
             {count?.toLocaleString(language) ?? "–"}
           </Typography>
@@ -25,6 +32,7 @@ export function CountTiles({ tiles }) {
 
 const useStyles = createThemedStyles((colors) => ({
   tiles: { alignItems: "stretch" },
+  wideTile: { width: "100%" },
   tile: {
     flexGrow: 1,
     width: "40%",
