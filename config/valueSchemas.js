@@ -50,7 +50,7 @@ export function buildObjectSchema(fields) {
 }
 
 /** Schema of a required string that satisfies `predicate`. `format` completes "<field> must be". */
-export function buildFormatSchema(format, predicate) {
+function buildFormatSchema(format, predicate) {
   return string()
     .required()
     .test({

@@ -12,7 +12,7 @@ import { canonicalizeText, countCharacters } from "./text.js";
 import { isValidDay } from "./townTime.js";
 import { number, string } from "./validation.js";
 
-export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 function buildStringSchema(normalize = (text) => text) {
   return string()

@@ -18,7 +18,7 @@ const partsFormat = new Intl.DateTimeFormat("en-US", {
 });
 
 /** Returns a date whose UTC fields are the town's wall clock at `instant`, to the minute. */
-export function toWallClock(instant) {
+function toWallClock(instant) {
   const { year, month, day, hour, minute } = Object.fromEntries(
     partsFormat
       .formatToParts(new Date(instant))

@@ -37,7 +37,7 @@ export function parseWeatherSymbol(symbol) {
 }
 
 /** Returns the steps from the one in force at `now`; none once the forecast has run out. */
-export function listRemainingSteps(steps, now) {
+function listRemainingSteps(steps, now) {
   return steps.filter(
     (step, index) =>
       (steps[index + 1]?.time ?? step.time + LONGEST_STEP_MS) > now,

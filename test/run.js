@@ -9,6 +9,9 @@ import { startEmulators } from "./emulator/startEmulators.js";
 import { exportDevBuild } from "./support/devBuild.js";
 import { readSelectedNames } from "./support/readSelectedNames.js";
 
+// The Firestore emulator's tests are too short to repay Java's optimising compiler.
+process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC";
+
 function buildNodeCommand(...directoryNames) {
   const files = directoryNames.flatMap((name) =>
     readdirSync(`test/${name}`)

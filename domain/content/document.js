@@ -3,7 +3,7 @@ import { findImageIds } from "../images.js";
 import { buildSearchTokens } from "../search.js";
 import { getContentTitle } from "./types.js";
 
-export function listContentImageIds(fields) {
+function listContentImageIds(fields) {
   return findImageIds(Object.values(fields).join(" "));
 }
 

@@ -40,7 +40,11 @@ async function dropRemovedItems(connection, contentType) {
   }
 }
 
-export const contentApi = api.injectEndpoints({
+export const {
+  useGetCollectionQuery,
+  useGetContentItemQuery,
+  usePruneStoredContentMutation,
+} = api.injectEndpoints({
   endpoints: (build) => ({
     /** All visible items of "guide", "infoPages", "team" or "magazine". */
     getCollection: build.query(
@@ -75,9 +79,3 @@ export const contentApi = api.injectEndpoints({
     ),
   }),
 });
-
-export const {
-  useGetCollectionQuery,
-  useGetContentItemQuery,
-  usePruneStoredContentMutation,
-} = contentApi;

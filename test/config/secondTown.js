@@ -51,7 +51,7 @@ export const SECOND_TOWN = {
   retention: { closedReportMonths: 24 },
 };
 
-export const SECOND_TOWN_TILE_PATH = "13/5355/4591.png";
+const SECOND_TOWN_TILE_PATH = "13/5355/4591.png";
 
 const TILE_MANIFEST = {
   minZoom: 13,

@@ -10,7 +10,8 @@ import {
   readDocument,
   resetBackend,
 } from "../support/backend.js";
-import { buildCalendar, seedContent } from "../support/fixtures.js";
+import { buildCalendar } from "../support/buildCalendar.js";
+import { seedContent } from "../support/fixtures.js";
 
 let editor;
 
@@ -105,12 +106,11 @@ test("publishBatch publishes only the caller's drafts of the batch", async () =>
 
 describe("importEvents", () => {
   function importEvents(eventLines, options) {
-    const file = buildCalendar([
-      "UID:market",
-      "SUMMARY:Marché",
-      "DURATION:PT4H",
-      ...eventLines,
-    ]).toString("base64");
+    const file = Buffer.from(
+      buildCalendar([
+        ["UID:market", "SUMMARY:Marché", "DURATION:PT4H", ...eventLines],
+      ]),
+    ).toString("base64");
     return callFunction(editor, "importEvents", {
       file,
       category: "market",

@@ -1,6 +1,6 @@
 // Values come from short lists, so that generated files often share UIDs, names and addresses.
 import * as fc from "fast-check";
-import { buildCalendar } from "./fixtures.js";
+import { buildCalendar } from "../support/buildCalendar.js";
 
 const OPTIONAL_LINES = [
   "DTEND:20270402T120000Z",

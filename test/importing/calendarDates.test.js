@@ -1,7 +1,7 @@
 import { test } from "node:test";
 import { expect } from "expect";
+import { buildCalendar } from "../support/buildCalendar.js";
 import {
-  buildCalendar,
   buildConcert,
   formatInstant,
   listStarts,

@@ -3,30 +3,15 @@ import { planImport } from "../../functions/src/importing/planImport.js";
 import { readCalendar } from "../../functions/src/importing/readCalendar.js";
 import { readDirectory } from "../../functions/src/importing/readDirectory.js";
 import { Refusal } from "../../functions/src/common/Refusal.js";
+import { buildCalendar } from "../support/buildCalendar.js";
 
-export const EDITOR_ID = "editor";
-export const CALENDAR_OPTIONS = {
+const EDITOR_ID = "editor";
+const CALENDAR_OPTIONS = {
   firstDay: "2027-01-01",
   lastDay: "2027-12-31",
   category: "municipal",
 };
-export const DIRECTORY_OPTIONS = { category: "place", columns: null };
-
-/** Each event is a list of content lines. `headerLines` go above the first event. */
-export function buildCalendar(events, headerLines = []) {
-  const eventLines = events.flatMap((lines) => [
-    "BEGIN:VEVENT",
-    ...lines,
-    "END:VEVENT",
-  ]);
-  return [
-    "BEGIN:VCALENDAR",
-    ...headerLines,
-    ...eventLines,
-    "END:VCALENDAR",
-    "",
-  ].join("\r\n");
-}
+const DIRECTORY_OPTIONS = { category: "place", columns: null };
 
 export function readCalendarRows(content, options = {}) {
   return readCalendar(Buffer.from(content), { ...CALENDAR_OPTIONS, ...options })

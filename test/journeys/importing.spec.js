@@ -1,5 +1,5 @@
 import { countDocuments, readCollection } from "../support/backend.js";
-import { buildCalendar } from "../support/fixtures.js";
+import { buildCalendar } from "../support/buildCalendar.js";
 import { expect, test } from "./support/journey.js";
 
 const TALL_PHONE = { viewport: { width: 390, height: 2000 } };
@@ -7,7 +7,7 @@ const TALL_PHONE = { viewport: { width: 390, height: 2000 } };
 test("a calendar is previewed, imported and published together, and not imported twice", async ({
   openAsStaff,
 }) => {
-  const calendar = buildCalendar(
+  const calendar = buildCalendar([
     [
       "UID:market",
       "SUMMARY:Marché",
@@ -16,7 +16,7 @@ test("a calendar is previewed, imported and published together, and not imported
       "RRULE:FREQ=WEEKLY;COUNT=2",
     ],
     ["UID:past", "SUMMARY:Vœux", "DTSTART:20200110T180000"],
-  );
+  ]);
   const editor = await openAsStaff(
     "editor",
     "/staff/content/events",
@@ -25,7 +25,9 @@ test("a calendar is previewed, imported and published together, and not imported
   async function previewCalendar() {
     await editor.press("Import");
     await editor.fillFields({ From: "2040-01-01", Until: "2040-12-31" });
-    await editor.pickFiles("Choose a file", { "agenda.ics": calendar });
+    await editor.pickFiles("Choose a file", {
+      "agenda.ics": Buffer.from(calendar),
+    });
   }
 
   await previewCalendar();

@@ -8,7 +8,7 @@ import { getFunctionsUrl, PROJECT_ID } from "../emulator/addresses.js";
 
 export { adminAuth, firestore };
 
-export const FIRESTORE_ADMIN_URL = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}`;
+const FIRESTORE_ADMIN_URL = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}`;
 export const AUTH_URL = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`;
 export const AUTH_ADMIN_URL = `${AUTH_URL}/emulator/v1/projects/${PROJECT_ID}`;
 
@@ -74,7 +74,7 @@ export async function createStaff(roles, claims) {
   return user;
 }
 
-export function buildAuthHeaders(user) {
+function buildAuthHeaders(user) {
   return user ? { Authorization: `Bearer ${user.idToken}` } : {};
 }
 

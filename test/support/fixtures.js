@@ -121,20 +121,6 @@ export function seedQuota(deviceId, reportCount, sentAt = Date.now()) {
     .set({ sentTimes: Array(reportCount).fill(new Date(sentAt)) });
 }
 
-/** Builds an iCalendar file from the property lines of each event. */
-export function buildCalendar(...events) {
-  const eventLines = events.flatMap((lines) => [
-    "BEGIN:VEVENT",
-    ...lines,
-    "END:VEVENT",
-  ]);
-  return Buffer.from(
-    ["BEGIN:VCALENDAR", "VERSION:2.0", ...eventLines, "END:VCALENDAR", ""].join(
-      "\r\n",
-    ),
-  );
-}
-
 /** Stores a 640×480 content image and returns its URL. */
 export async function seedImage() {
   return storeContentImage(await createBase64Jpeg());

@@ -24,7 +24,7 @@ export function hashValues(...values) {
 }
 
 /** Cuts `text` to `maxLength` UTF-16 units, outside any surrogate pair or Markdown escape. */
-export function truncateText(text, maxLength) {
+function truncateText(text, maxLength) {
   if (text.length <= maxLength) return text;
   return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff\\]$/, "")}…`;
 }
