@@ -49,7 +49,7 @@ function buildProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(buildProject),
-  maxWorkers: 2,
+  maxWorkers: 1,
   // On a cold cache, a file's first test also transforms React Native's lazy modules.
   testTimeout: 120_000,
 };

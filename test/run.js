@@ -85,8 +85,9 @@ await runWithCleanup(async (onCleanup) => {
     emulatorStart,
     devExport,
     runSuites(EMULATOR_SUITE_NAMES),
-    runSuites(["unit", "phone"], { isLowPriority: true }),
-    runSuites(["build"], { isLowPriority: true }),
+    ...["unit", "phone", "build"].map((name) =>
+      runSuites([name], { isLowPriority: true }),
+    ),
   ]);
   console.table(results);
   if (results.some(({ hasPassed }) => !hasPassed))

@@ -37,7 +37,13 @@ before(async () => {
   const lines = Object.entries(settings).map((entry) => entry.join("="));
   await writeFile(project.resolvePath(".env"), lines.join("\n"));
   await writeSecondTown(project.resolvePath("town"));
-  await project.runCommand("npm", ["run", "build"]);
+  // Tree shaking only removes code, and doubles the build's time. The journeys run a build that has it.
+  await project.runCommand("npm", ["run", "build"], {
+    env: {
+      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "0",
+      EXPO_UNSTABLE_TREE_SHAKING: "0",
+    },
+  });
   await project.runExpo(["prebuild", "--no-install"]);
 });
 after(() => project.removeFiles());

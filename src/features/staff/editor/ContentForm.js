@@ -74,8 +74,9 @@ export function ContentForm({ contentType, item, isDeleted }) {
           <ContentStatusTag status={status} />
           {editor.hasEdits && (
             <Pill tone="warning" label={t("editor.unsaved")} />
-          )}{" "}
-          <Stack fill />{" "}
+          )}
+          <Stack fill />
+
           <Button
             variant="text"
             icon={mdiEyeOutline}
