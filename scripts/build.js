@@ -1,6 +1,7 @@
 // `npm run build`: validates town/ and the settings, then writes functions/lib/ and dist/<platform>/.
 import { loadProjectEnv } from "@expo/env";
 import { rm } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { ROOT_DIRECTORY, TOWN_DIRECTORY } from "../config/paths.js";
 import { readTown } from "../config/readTown.js";
@@ -10,6 +11,10 @@ import { buildFunctions } from "./buildFunctions.js";
 
 const PLATFORMS = ["android", "ios", "web"];
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
+const WORKERS_PER_PLATFORM = Math.max(
+  1,
+  Math.floor(availableParallelism() / PLATFORMS.length),
+);
 
 async function buildRelease() {
   loadProjectEnv(ROOT_DIRECTORY, { mode: "production" });
@@ -21,7 +26,10 @@ async function buildRelease() {
   console.log(`Bundling ${PLATFORMS.join(", ")}. This takes a few minutes.`);
   await Promise.all(
     PLATFORMS.map((platform) =>
-      exportBundle(platform, path.join(OUTPUT_DIRECTORY, platform)),
+      exportBundle(platform, {
+        outputDirectory: path.join(OUTPUT_DIRECTORY, platform),
+        workerCount: WORKERS_PER_PLATFORM,
+      }),
     ),
   );
   console.log(

@@ -11,6 +11,8 @@ import { readSelectedNames } from "./support/readSelectedNames.js";
 
 // The Firestore emulator's tests are too short to repay Java's optimising compiler.
 process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC";
+// Babel, under Metro and Jest, spends less time collecting garbage with a larger young generation.
+process.env.NODE_OPTIONS ??= "--max-semi-space-size=64";
 
 function buildNodeCommand(...directoryNames) {
   const files = directoryNames.flatMap((name) =>

@@ -13,7 +13,7 @@ const HAS_HERMES_COMPILER = !(
 );
 
 /** Runs `expo export` for `platform` and prints its output when it ends. Rejects with Expo's stderr. */
-export async function exportBundle(platform, outputDirectory) {
+export async function exportBundle(platform, { outputDirectory, workerCount }) {
   const cacheDirectory = path.join(
     getMetroCacheDirectory(process.env),
     platform,
@@ -26,6 +26,7 @@ export async function exportBundle(platform, outputDirectory) {
       "export",
       `--platform=${platform}`,
       `--output-dir=${outputDirectory}`,
+      `--max-workers=${workerCount}`,
       ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
     ],
     {

@@ -5,6 +5,7 @@ import {
 import { callFunction, createStaff } from "../support/backend.js";
 import { DESK_VIEWPORT } from "../support/Device.js";
 import { buildAlertInput } from "../support/fixtures.js";
+import { exposeNavigation, resetToPath } from "../support/navigation.js";
 import {
   prepareForAllScreens,
   RESIDENT_SCREENS,
@@ -103,13 +104,16 @@ const DESK_SCREENS = STAFF_SCREENS.filter(({ path }) =>
 );
 
 async function checkScreens(device, screens) {
+  await device.page.addInitScript(exposeNavigation);
   // Home stores the emergency, which would otherwise arrive over the sign-in form.
   await device.launch("/");
   await device.findButton("Dismiss").waitFor();
   const resolvePath = await prepareForAllScreens(device);
 
   for (const { path, prepare, press, readyText } of screens) {
-    await device.launch(resolvePath(path));
+    const previousScreen = await device.findRole("main").elementHandle();
+    await device.page.evaluate(resetToPath, resolvePath(path));
+    await previousScreen.waitForElementState("hidden");
     await prepare?.(device);
     if (press) await device.press(press);
     await device.findText(readyText).first().waitFor();
