@@ -17,15 +17,27 @@ const partsFormat = new Intl.DateTimeFormat("en-US", {
   minute: "numeric",
 });
 
-/** Returns a date whose UTC fields are the town's wall clock at `instant`, to the minute. */
-function toWallClock(instant) {
+function computeWallClock(instant) {
   const { year, month, day, hour, minute } = Object.fromEntries(
     partsFormat
       .formatToParts(new Date(instant))
       .map(({ type, value }) => [type, Number(value)]),
   );
   // With hour12: false, some engines write midnight as hour 24.
-  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
+// Intl is slow, and a screen converts the same few instants many times.
+const wallClockCache = new Map();
+const MAX_CACHED_INSTANTS = 2000;
+
+/** Returns a date whose UTC fields are the town's wall clock at `instant`, to the minute. */
+function toWallClock(instant) {
+  if (!wallClockCache.has(instant)) {
+    if (wallClockCache.size === MAX_CACHED_INSTANTS) wallClockCache.clear();
+    wallClockCache.set(instant, computeWallClock(instant));
+  }
+  return new Date(wallClockCache.get(instant));
 }
 
 export function parseDay(day) {
