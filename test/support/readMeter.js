@@ -4,6 +4,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { APP_URL } from "./devBuild.js";
 
+const BILLED_URL_PATTERN = /\/image\?|\/getWeather|:runAggregationQuery/;
+
 function recordListenStreams() {
   window.listenStreams = {};
   const sendRequest = window.fetch;
@@ -47,18 +49,23 @@ export async function attachReadMeter({ context, page }) {
   await session.send("Network.enable");
 
   let billedResponses = [];
-  const memoryCachedIds = new Set();
-  session.on("Network.requestServedFromCache", ({ requestId }) =>
-    memoryCachedIds.add(requestId),
-  );
-  session.on("Network.responseReceived", ({ requestId, type, response }) => {
-    if (type === "Document" && response.url.startsWith(APP_URL))
+  // Billable requests that are neither answered by the memory cache nor finished.
+  const pendingIds = new Set();
+  session.on("Network.requestWillBeSent", ({ requestId, type, request }) => {
+    if (type === "Document" && request.url.startsWith(APP_URL)) {
       billedResponses = [];
-    const isBilled = /\/image\?|\/getWeather|:runAggregationQuery/.test(
-      response.url,
-    );
-    const isCached = response.fromDiskCache || memoryCachedIds.has(requestId);
-    if (isBilled && type !== "Preflight" && !isCached)
+      pendingIds.clear();
+    }
+    if (BILLED_URL_PATTERN.test(request.url) && request.method !== "OPTIONS")
+      pendingIds.add(requestId);
+  });
+  for (const eventName of [
+    "Network.requestServedFromCache",
+    "Network.loadingFailed",
+  ])
+    session.on(eventName, ({ requestId }) => pendingIds.delete(requestId));
+  session.on("Network.responseReceived", ({ requestId, response }) => {
+    if (pendingIds.delete(requestId) && !response.fromDiskCache)
       billedResponses.push(response);
   });
 
@@ -85,7 +92,7 @@ export async function attachReadMeter({ context, page }) {
     do {
       await sleep(quietPeriodMs);
       [previous, usage] = [usage, await sampleUsage()];
-    } while (usage.readCount !== previous.readCount);
+    } while (usage.readCount !== previous.readCount || pendingIds.size > 0);
     return usage;
   };
 }
