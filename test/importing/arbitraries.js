@@ -26,6 +26,7 @@ const eventArbitrary = fc
     fc.constantFrom("UID:1", "UID:2", "UID:3", "UID:"),
     fc.constantFrom("SUMMARY:Loto", "SUMMARY:Fête"),
     fc.constantFrom(
+      "DTSTART:20261212T200000",
       "DTSTART:20270328T023000",
       "DTSTART;VALUE=DATE:20270321",
       "DTSTART;TZID=Romance Standard Time:20270321T023000",

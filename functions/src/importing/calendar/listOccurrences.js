@@ -3,13 +3,16 @@ import { town } from "../../../../domain/town.js";
 import { DAY_MS } from "../../../../domain/townTime.js";
 import { expandRule } from "./recurrenceRule.js";
 
-/** Identifies an occurrence within its series: a day if `isDate`, else an instant. */
-export function getOccurrenceKey(time, isDate) {
-  if (!isDate) return time.epochMilliseconds;
-  // Exchange can write the local midnight of an all-day occurrence in UTC.
+// Exchange can write the local midnight of an all-day occurrence in UTC.
+function getLocalDate(time) {
   const localTime =
     time.timeZoneId === "UTC" ? time.withTimeZone(town.timeZone) : time;
-  return localTime.toPlainDate().toString();
+  return localTime.toPlainDate();
+}
+
+/** Identifies an occurrence within its series: a day if `isDate`, else an instant. */
+export function getOccurrenceKey(time, isDate) {
+  return isDate ? getLocalDate(time).toString() : time.epochMilliseconds;
 }
 
 /**
@@ -54,29 +57,49 @@ function expandRange({ schedule, overriddenDates }, rangeStartAt, interval) {
   );
 }
 
-/** Moves the later dates of `series` as the override moved its own, on the wall clock. */
-function expandFollowingDates({ schedule, recurrenceId, series }, interval) {
-  const { timeZoneId } = series.schedule.start.time;
-  const toWallClock = (time) => time.withTimeZone(timeZoneId).toPlainDateTime();
-  const { start, duration } = schedule;
-  const shift = toWallClock(recurrenceId.time).until(toWallClock(start.time));
+/** Returns the start that the occurrence `recurrenceId` has in a series that begins at `seriesStart`. */
+function getOriginalTime(recurrenceId, seriesStart) {
+  if (!recurrenceId.isDate && !seriesStart.isDate)
+    return recurrenceId.time.withTimeZone(seriesStart.time.timeZoneId);
+  const { year, month, day } = getLocalDate(recurrenceId.time);
+  return seriesStart.time.with({ year, month, day });
+}
+
+/** Each later date of `series` keeps its wall-clock distance from the date that the override moved. */
+function expandFollowingDates(
+  { schedule: { start, duration }, recurrenceId, series },
+  interval,
+) {
+  const originalTime = getOriginalTime(recurrenceId, series.schedule.start);
+  const movedTime =
+    start.time.timeZoneId === "UTC"
+      ? start.time.withTimeZone(originalTime.timeZoneId)
+      : start.time;
 
   // The margin of a day covers a clock change.
-  const originalStartAt = recurrenceId.time.epochMilliseconds;
+  const originalStartAt = originalTime.epochMilliseconds;
+  const startOffsetMs = movedTime.epochMilliseconds - originalStartAt;
   const endOffsetMs =
-    start.time.add(duration).epochMilliseconds - originalStartAt;
-  const startOffsetMs = start.time.epochMilliseconds - originalStartAt;
+    movedTime.add(duration).epochMilliseconds - originalStartAt;
   const originalInterval = {
     from: interval.from - endOffsetMs - DAY_MS,
     to: interval.to - startOffsetMs + DAY_MS,
   };
 
   return expandRange(series, originalStartAt, originalInterval).map(
-    ({ time, occurrenceKey }) => ({
-      time: toWallClock(time).add(shift).toZonedDateTime(timeZoneId),
-      duration,
-      occurrenceKey,
-    }),
+    ({ time, occurrenceKey }) => {
+      const distance = originalTime
+        .toPlainDateTime()
+        .until(time.toPlainDateTime());
+      return {
+        time: movedTime
+          .toPlainDateTime()
+          .add(distance)
+          .toZonedDateTime(movedTime.timeZoneId),
+        duration,
+        occurrenceKey,
+      };
+    },
   );
 }
 

@@ -9,7 +9,10 @@ function readRecurrenceId(properties, { parseTime, zoneName }) {
   const [property] = properties.get("recurrence-id") ?? [];
   if (!property) return undefined;
   const { tzid = zoneName, range } = property.parameters;
-  return { ...parseTime(property.values[0], tzid), hasRange: Boolean(range) };
+  return {
+    ...parseTime(property.values[0], tzid),
+    hasRange: /^THISANDFUTURE$/i.test(range),
+  };
 }
 
 function readEvent({ properties, rawTitle }, timeContext) {
@@ -55,6 +58,7 @@ function linkSeries(events) {
   const series = [...revisionGroups.values()].flatMap(skipSuperseded);
   const parents = series.filter((event) => !event.recurrenceId && !event.skip);
   const overriddenDates = series
+    .filter((event) => event.skip?.reason !== "superseded")
     .map((event) => event.recurrenceId)
     .filter(Boolean);
   const [parent] = parents;
@@ -75,6 +79,7 @@ function linkSeries(events) {
       title: event.title || (parent?.title ?? ""),
       isCancelled: event.isCancelled || parent?.isCancelled,
       overriddenKey: getOccurrenceKey(time, isDate || isAllDaySeries),
+      overriddenDates: [],
       series: parent && { schedule: parent.schedule, overriddenDates },
     };
   });
