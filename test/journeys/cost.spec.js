@@ -46,16 +46,18 @@ test("a removal from a guide of over 500 entries bills under 120 reads", async (
   resident,
 }) => {
   await seedContent("guide", [
-    { id: "removed", name: "Abbaye" },
+    { id: "0-removed", name: "Abbaye" },
+    { id: "0-kept", name: "Accueil" },
     ...Array(500).fill({ name: "Salle" }),
   ]);
   await measureLaunch(resident, "/guide", "Abbaye");
   const baseline = await measureUsage();
 
-  await firestore.doc("guide/removed").update({ status: "draft" });
+  await firestore.doc("guide/0-removed").update({ status: "draft" });
   await resident.press("Refresh");
 
   await expect(resident.findText("Abbaye")).toHaveCount(0);
+  await expect(resident.findText("Accueil")).toBeVisible();
   expect((await measureUsage()).readCount - baseline.readCount).toBeLessThan(
     120,
   );

@@ -1,8 +1,10 @@
 import axios from "axios";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { WebView } from "react-native-webview";
 import { Spinner } from "../../../components/Spinner.js";
+import { isAllowedLink } from "../../../domain/contact.js";
+import { useOpenLink } from "../../hooks/useOpenLink.js";
 
 const CONTENT_TYPE_TIMEOUT_MS = 4000;
 
@@ -30,6 +32,14 @@ export function EmbeddedPage({ url, title, onError }) {
       isDownloadUrl(url).then((isDownload) => handleCheck(isDownload));
   }, [isChecking, url]);
 
+  // iOS cancels a download: either the issue itself, or one started from its viewer.
+  const hasLoaded = useRef(false);
+  const openLink = useOpenLink();
+  function handleDownload({ nativeEvent: { downloadUrl } }) {
+    if (!hasLoaded.current) onError();
+    else if (isAllowedLink(downloadUrl)) openLink(downloadUrl);
+  }
+
   if (isChecking) return <Spinner />;
   return (
     <WebView
@@ -40,7 +50,10 @@ export function EmbeddedPage({ url, title, onError }) {
       mediaCapturePermissionGrantType="deny"
       onError={onError}
       onHttpError={onError}
-      onFileDownload={onError}
+      onLoad={() => {
+        hasLoaded.current = true;
+      }}
+      onFileDownload={handleDownload}
       // The system can end the page's process to free memory, which leaves a blank view.
       onRenderProcessGone={onError}
       onContentProcessDidTerminate={onError}

@@ -82,16 +82,15 @@ export function PhotosField({ name, label, isBusy, onBusyChange }) {
         Photo={LocalPhoto}
         onRemove={isBusy ? undefined : removePhoto}
       />
-      {isBusy && (
-        <Button isLoading variant="tonal" label={t("photos.preparing")} />
-      )}
-      {!isBusy && freeCount > 0 && (
+
+      {freeCount > 0 && (
         <Inline wrap>
           <Button
             grow
             variant="tonal"
             icon={mdiCameraOutline}
             label={t("photos.camera")}
+            disabled={isBusy}
             onPress={() => addPhotos(pickFromCamera)}
           />
           <Button
@@ -99,9 +98,13 @@ export function PhotosField({ name, label, isBusy, onBusyChange }) {
             variant="tonal"
             icon={mdiImageOutline}
             label={t("photos.gallery")}
+            disabled={isBusy}
             onPress={() => addPhotos(() => pickFromGallery(freeCount))}
           />
         </Inline>
+      )}
+      {isBusy && (
+        <Button isLoading variant="text" label={t("photos.preparing")} />
       )}
     </FieldFrame>
   );
