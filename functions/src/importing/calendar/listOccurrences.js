@@ -42,12 +42,23 @@ function expandSchedule(schedule, overriddenDates, interval) {
   return [...occurrences.values()];
 }
 
+/** Returns the start that the occurrence `recurrenceId` has in a series that begins at `seriesStart`. */
+function getOriginalTime(recurrenceId, seriesStart) {
+  if (!recurrenceId.isDate && !seriesStart.isDate)
+    return recurrenceId.time.withTimeZone(seriesStart.time.timeZoneId);
+  const { year, month, day } = getLocalDate(recurrenceId.time);
+  return seriesStart.time.with({ year, month, day });
+}
+
 /** Expands the part of `series` that an event governs: from `rangeStartAt` up to the next RANGE=THISANDFUTURE. */
 function expandRange({ schedule, overriddenDates }, rangeStartAt, interval) {
   const rangeEndAt = Math.min(
     ...overriddenDates
       .filter(({ hasRange }) => hasRange)
-      .map(({ time }) => time.epochMilliseconds)
+      .map(
+        (recurrenceId) =>
+          getOriginalTime(recurrenceId, schedule.start).epochMilliseconds,
+      )
       .filter((instant) => instant > rangeStartAt),
   );
   return expandSchedule(schedule, overriddenDates, interval).filter(
@@ -55,14 +66,6 @@ function expandRange({ schedule, overriddenDates }, rangeStartAt, interval) {
       time.epochMilliseconds > rangeStartAt &&
       time.epochMilliseconds < rangeEndAt,
   );
-}
-
-/** Returns the start that the occurrence `recurrenceId` has in a series that begins at `seriesStart`. */
-function getOriginalTime(recurrenceId, seriesStart) {
-  if (!recurrenceId.isDate && !seriesStart.isDate)
-    return recurrenceId.time.withTimeZone(seriesStart.time.timeZoneId);
-  const { year, month, day } = getLocalDate(recurrenceId.time);
-  return seriesStart.time.with({ year, month, day });
 }
 
 /** Each later date of `series` keeps its wall-clock distance from the date that the override moved. */
