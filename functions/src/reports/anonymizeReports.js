@@ -13,12 +13,12 @@ async function anonymizeReport(reportRef) {
       photoUrls,
       history = [],
     } = (await transaction.get(reportRef)).data();
-    const events = await transaction.get(
-      firestore
-        .collection("reportEvents")
-        .where("reportId", "==", reportRef.id)
-        .select(),
-    );
+    // The lock on the report already keeps new events out. Locking this query too makes concurrent transactions time out.
+    const events = await firestore
+      .collection("reportEvents")
+      .where("reportId", "==", reportRef.id)
+      .select()
+      .get();
 
     for (const photoUrl of photoUrls)
       deleteImageDocuments(transaction, getImageId(photoUrl));
