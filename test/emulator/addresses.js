@@ -1,3 +1,5 @@
+import { mapValues } from "../../domain/objects.js";
+
 export const PROJECT_ID = "demo-beffroi";
 export const LOOPBACK_HOST = "127.0.0.1";
 export const APP_PORT = 8081;
@@ -27,12 +29,7 @@ const BASE_PORTS = {
 };
 
 export function getBackendPorts(backendIndex) {
-  return Object.fromEntries(
-    Object.entries(BASE_PORTS).map(([name, port]) => [
-      name,
-      port + 10_000 * backendIndex,
-    ]),
-  );
+  return mapValues(BASE_PORTS, (port) => port + 10_000 * backendIndex);
 }
 
 export const PORTS = getBackendPorts(BACKEND_INDEX);

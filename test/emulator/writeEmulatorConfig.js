@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { ROOT_DIRECTORY } from "../../config/paths.js";
+import { mapValues } from "../../domain/objects.js";
 import deployConfig from "../../firebase.json" with { type: "json" };
 
 function writeJson(filePath, value) {
@@ -11,9 +12,7 @@ function writeJson(filePath, value) {
 /** Writes the CLI's files to `directory`. They are generated because it refuses a rules path that contains "../". */
 export function writeEmulatorConfig(directory, { host, ports }) {
   const { firestoreWebsocket, ...mainPorts } = ports;
-  const emulators = Object.fromEntries(
-    Object.entries(mainPorts).map(([name, port]) => [name, { host, port }]),
-  );
+  const emulators = mapValues(mainPorts, (port) => ({ host, port }));
   emulators.firestore.websocketPort = firestoreWebsocket;
 
   const functionsDirectory = path.join(

@@ -1,5 +1,9 @@
 import { GUIDE_CATEGORIES } from "../../../domain/content/schemas.js";
-import { foldText, splitSearchTerms } from "../../../domain/search.js";
+import {
+  foldText,
+  matchesTerms,
+  splitSearchTerms,
+} from "../../../domain/search.js";
 
 const LINK_TARGETS = /\]\([^()\s]*\)/g;
 const ELIDED_ARTICLES = /(^|\s)[ld]['’](?=\S)/gi;
@@ -7,15 +11,15 @@ const ELIDED_ARTICLES = /(^|\s)[ld]['’](?=\S)/gi;
 // Folding 2,000 entries takes several frames, so each is folded once, when first needed.
 const foldedTexts = new WeakMap();
 
-/** Returns the `{name, details}` that a search scans. A space precedes every word. */
+/** Returns the `{name, details}` that a search scans. */
 export function foldEntry(entry) {
   if (!foldedTexts.has(entry)) {
     // The second form finds "L’Église" when it is typed "leglise".
     const names = `${entry.name} ${entry.name.replace(/['’-]/g, "")}`;
     const description = entry.description?.replace(LINK_TARGETS, " ") ?? "";
     foldedTexts.set(entry, {
-      name: ` ${foldText(names)}`,
-      details: ` ${foldText(`${description} ${entry.address ?? ""}`)}`,
+      name: foldText(names),
+      details: foldText(`${description} ${entry.address ?? ""}`),
     });
   }
   return foldedTexts.get(entry);
@@ -29,15 +33,13 @@ export function sortByName(entries) {
 }
 
 function findMatches(entries, terms) {
-  const wordStarts = terms.map((term) => ` ${term}`);
   const nameMatches = [];
   const detailMatches = [];
   for (const entry of entries) {
     const { name, details } = foldEntry(entry);
-    const missingWords = wordStarts.filter((word) => !name.includes(word));
-    if (missingWords.length === 0) nameMatches.push(entry);
-    else if (missingWords.every((word) => details.includes(word)))
-      detailMatches.push(entry);
+    const remainingTerms = terms.filter((term) => !matchesTerms(name, [term]));
+    if (remainingTerms.length === 0) nameMatches.push(entry);
+    else if (matchesTerms(details, remainingTerms)) detailMatches.push(entry);
   }
   return nameMatches.concat(detailMatches);
 }
