@@ -13,7 +13,7 @@ const INPUT_SHAPE = {
   borderRadius: radii.button,
 };
 
-/** Holds its own text and reports it in a transition, so that drawing the results never delays typing. */
+/** Holds its own text and reports it in a transition, so that the typed letter is drawn before the results. */
 export function SearchBox({ label, onChange }) {
   const { t } = useLocale();
   const colors = useColors();
